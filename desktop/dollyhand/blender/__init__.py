@@ -1,0 +1,1 @@
+"""Blender's side of `core.package`, and the add-on's interface. The only code that imports bpy."""

@@ -1,0 +1,1 @@
+"""Blender's cameras, as the core sees them."""

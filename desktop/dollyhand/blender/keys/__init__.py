@@ -1,0 +1,1 @@
+"""Takes as F-curve keys, and their storage in the .blend file."""

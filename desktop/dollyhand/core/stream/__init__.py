@@ -1,0 +1,1 @@
+"""When to draw a picture, at what size, and at what quality."""

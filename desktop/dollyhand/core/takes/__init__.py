@@ -1,0 +1,1 @@
+"""Recording, keeping and editing takes."""

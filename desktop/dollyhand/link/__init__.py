@@ -1,0 +1,1 @@
+"""The helper process (socket, pairing, JPEG) and the means to run it. Nothing here imports bpy."""
