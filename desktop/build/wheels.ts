@@ -16,7 +16,8 @@ export function fetchWheels(): string[] {
   const directory = join(CACHE_DIRECTORY, `wheels-${digest}`);
   if (!existsSync(directory)) {
     const python = findPython();
-    if (python === null) throw new Error('Building the add-on needs Python with pip. Install it, or set PYTHON.');
+    if (python === null)
+      throw new Error('Building the add-on needs Python with pip. Install it, or set PYTHON.');
     const partialDirectory = `${directory}.partial`;
     const wheelFilter = ['--only-binary=:all:', '--platform=any', `--python-version=${OLDEST_PYTHON}`];
     const options = ['--quiet', '--disable-pip-version-check', '--no-deps', `--dest=${partialDirectory}`];

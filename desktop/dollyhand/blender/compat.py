@@ -6,6 +6,8 @@ from typing import TypeAlias
 import bpy
 
 HAS_ACTION_SLOTS = bpy.app.version >= (4, 4, 0)
+HAS_BULK_HANDLE_TYPES = bpy.app.version >= (4, 1, 0)
+"""Before 4.1, `foreach_get` and `foreach_set` silently skip a key's handle types."""
 
 ActionHolder: TypeAlias = bpy.types.bpy_struct
 """AnimData or NlaStrip: each has an action and, from 4.4, a slot."""

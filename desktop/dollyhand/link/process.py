@@ -4,6 +4,7 @@ import json
 import os
 import secrets
 import shutil
+import signal
 import subprocess
 import sys
 import tempfile
@@ -22,6 +23,9 @@ EXIT_TIMEOUT_SECONDS = 3
 class HelperProcess:
     def __init__(self, settings: HelperSettings) -> None:
         """Start the helper and connect to it. Raises OSError if that fails."""
+        if hasattr(signal, "SIGPIPE"):
+            # Python ignores this signal unless it is embedded. A write to a dead helper would kill the package.
+            signal.signal(signal.SIGPIPE, signal.SIG_IGN)
         with ExitStack() as resources:
             work_directory = tempfile.mkdtemp(prefix="dollyhand-")
             resources.callback(shutil.rmtree, work_directory, ignore_errors=True)

@@ -7,6 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from ...core.types import Array
+from ..compat import HAS_BULK_HANDLE_TYPES
 
 KEY_TYPE = np.dtype(
     [
@@ -25,13 +26,15 @@ Keys = NDArray[np.void]
 HANDLE_TYPE_FIELDS = ["handle_left_type", "handle_right_type"]
 
 
-def _get_enum_value(name: str, identifier: str) -> int:
-    return int(bpy.types.Keyframe.bl_rna.properties[name].enum_items[identifier].value)
+def _get_enum_values(name: str) -> dict[str, int]:
+    return {item.identifier: item.value for item in bpy.types.Keyframe.bl_rna.properties[name].enum_items}
 
 
-FREE_HANDLE = _get_enum_value("handle_left_type", "FREE")
-AUTO_CLAMPED_HANDLE = _get_enum_value("handle_left_type", "AUTO_CLAMPED")
-BEZIER_INTERPOLATION = _get_enum_value("interpolation", "BEZIER")
+HANDLE_TYPES = _get_enum_values("handle_left_type")
+HANDLE_TYPE_NAMES = {value: name for name, value in HANDLE_TYPES.items()}
+FREE_HANDLE = HANDLE_TYPES["FREE"]
+AUTO_CLAMPED_HANDLE = HANDLE_TYPES["AUTO_CLAMPED"]
+BEZIER_INTERPOLATION = _get_enum_values("interpolation")["BEZIER"]
 
 
 def create_keys(frames: range, values: Array) -> Keys:
@@ -51,15 +54,19 @@ def read_keys(curve: bpy.types.FCurve | None) -> Keys:
             column = _flatten_column(keys[name])
             curve.keyframe_points.foreach_get(name, column)
             keys[name] = column.reshape(keys[name].shape)
+        for name in [] if HAS_BULK_HANDLE_TYPES else HANDLE_TYPE_FIELDS:
+            keys[name] = [HANDLE_TYPES[getattr(point, name)] for point in curve.keyframe_points]
     return keys
 
 
 def write_keys(curve: bpy.types.FCurve, keys: Keys) -> None:
     """Replace the curve's keys. `keyframe_points.insert` would be quadratic, and reshapes even free handles."""
     points = curve.keyframe_points
-    if len(points) > len(keys):
-        points.clear()
-    points.add(len(keys) - len(points))
+    points.clear()
+    points.add(len(keys))
+    for name in [] if HAS_BULK_HANDLE_TYPES else HANDLE_TYPE_FIELDS:
+        for index in np.flatnonzero(keys[name] != AUTO_CLAMPED_HANDLE).tolist():  # New keys are auto-clamped.
+            setattr(points[index], name, HANDLE_TYPE_NAMES[keys[name][index]])
     for name in KEY_TYPE.names or ():
         points.foreach_set(name, _flatten_column(keys[name]))
     curve.update()

@@ -173,6 +173,7 @@ class RecordingControl:
         try:
             if take.rig.camera.is_in_scene():
                 self._package.timeline.set_frame(info.end_frame)
+                take.rig.sync_camera(is_recording=True)
             has_rescaled = take.rig.compute_scale_correction() is not None or take.rig.has_parent_rescaled
             return self._editor.commit_take(
                 info, take.recorder, take.rig.camera.id, has_rescaled
