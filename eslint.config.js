@@ -6,7 +6,10 @@ const USER_INTERFACE = ['@/app/*', '@/components/*', '@/hooks/*'];
 
 /** Imports run one way: routes, then components and hooks, then stores, then api and motion. */
 function restrictImports(files, forbidden) {
-  return { files, rules: { 'no-restricted-imports': ['error', { patterns: [...DEVELOPMENT_ONLY, ...forbidden] }] } };
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns: [...DEVELOPMENT_ONLY, ...forbidden] }] },
+  };
 }
 
 module.exports = defineConfig([

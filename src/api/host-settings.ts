@@ -34,7 +34,11 @@ export const motionSettingsSchema = z.object({
   tiltOffsetDegrees: createNumberSchema(TILT_OFFSET_DEGREES_RANGE),
 });
 
-const markSchema = transformSchema.extend({ id: z.string(), name: z.string(), focalMm: z.number().positive() });
+const markSchema = transformSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  focalMm: z.number().positive(),
+});
 
 export const toolSettingsSchema = z.object({
   sticks: z.boolean(),

@@ -77,7 +77,10 @@ export const appMessageSchema = z.discriminatedUnion('type', [
   /** Adds a camera at the live pose and selects it. */
   z.object({ type: z.literal('create-camera') }),
   /** Moves the active camera to a world pose, as for a saved mark. */
-  transformSchema.extend({ type: z.literal('place-camera'), focalMm: boundedNumberSchema.positive().optional() }),
+  transformSchema.extend({
+    type: z.literal('place-camera'),
+    focalMm: boundedNumberSchema.positive().optional(),
+  }),
   /** Returns the active camera to the pose and lens that it had before unrecorded moves. */
   z.object({ type: z.literal('restore-camera') }),
   transportSchema,

@@ -76,7 +76,10 @@ export const pluginMessageSchema = z.discriminatedUnion('type', [
     maxStreamFps: positiveNumberSchema,
     key: pairingKeySchema.optional(),
   }),
-  z.object({ type: z.literal('refused'), reason: z.enum(['version', 'unpaired', 'denied', 'expired', 'busy']) }),
+  z.object({
+    type: z.literal('refused'),
+    reason: z.enum(['version', 'unpaired', 'denied', 'expired', 'busy']),
+  }),
   /** `busy` is true while the 3D package's main thread is not responding. */
   z.object({ type: z.literal('heartbeat'), t: boundedNumberSchema, busy: z.boolean().optional() }),
   z.object({
@@ -151,7 +154,12 @@ export const pluginMessageSchema = z.discriminatedUnion('type', [
     distance: boundedNumberSchema.nonnegative().nullable(),
     objectName: z.string().optional(),
   }),
-  z.object({ type: z.literal('script-result'), runId: idSchema, ok: z.boolean(), error: z.string().nullish() }),
+  z.object({
+    type: z.literal('script-result'),
+    runId: idSchema,
+    ok: z.boolean(),
+    error: z.string().nullish(),
+  }),
   z.object({ type: z.literal('error'), code: z.string(), message: z.string(), takeId: idSchema.nullish() }),
 ]);
 

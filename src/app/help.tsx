@@ -1,0 +1,1 @@
+export { InstallHelpScreen as default } from '@/components/settings/InstallHelpScreen';

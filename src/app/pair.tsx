@@ -1,0 +1,1 @@
+export { PairingLinkReceiver as default } from '@/components/connect/PairingLinkReceiver';

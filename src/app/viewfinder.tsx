@@ -1,0 +1,1 @@
+export { ViewfinderScreen as default } from '@/components/viewfinder/ViewfinderScreen';
