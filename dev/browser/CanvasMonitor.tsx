@@ -11,7 +11,7 @@ export function CanvasMonitor({ ref }: MonitorProps): ReactElement {
     () => ({
       async showFrame(jpeg) {
         const bitmap = await createImageBitmap(jpeg);
-        canvas.current?.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
+        if (canvas.current) showBitmap(canvas.current, bitmap);
       },
     }),
     [],
@@ -22,6 +22,12 @@ export function CanvasMonitor({ ref }: MonitorProps): ReactElement {
       <TrackerHint />
     </>
   );
+}
+
+function showBitmap(canvas: HTMLCanvasElement, bitmap: ImageBitmap): void {
+  if (canvas.width !== bitmap.width) canvas.width = bitmap.width;
+  if (canvas.height !== bitmap.height) canvas.height = bitmap.height;
+  canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
 }
 
 const CANVAS_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%', cursor: 'grab' };

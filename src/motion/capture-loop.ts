@@ -48,8 +48,10 @@ export class CaptureLoop {
 
   setOrigin(epoch: number, camera: Transform): void {
     // During a turn of the screen, an origin that only repeats the half-turned camera must not keep that roll.
-    const isEcho = this.rig && measureAngle(camera.quat, this.rig.output.quat) < Math.abs(this.remainingRoll) / 2;
+    const isEcho =
+      this.rig && measureAngle(camera.quat, this.rig.output.quat) < Math.abs(this.remainingRoll) / 2;
     this.epoch = epoch;
+    this.easedSticks = CENTERED_STICKS;
     this.camera = isEcho ? this.finishScreenTurn(camera) : camera;
     this.rig = this.lastSample && createRig(this.camera, this.lastSample);
   }

@@ -93,7 +93,7 @@ class Runtime:
 
     def _run_tick(self) -> float | None:
         if bpy.app.is_job_running("RENDER"):
-            # Changing the scene would change the render. Messages wait, and the phone says that Blender is busy.
+            # Changing the scene would change the render. Messages wait, and the phone is told of that.
             self._waker.set_enabled(False)
             return WAITING_INTERVAL_SECONDS
         try:

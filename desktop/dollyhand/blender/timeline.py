@@ -10,7 +10,7 @@ from .picture.framing import get_render_aspect
 
 
 class BlenderTimeline:
-    """Steps frames itself. Blender's own player runs only for a scene with sound, which nothing else can play."""
+    """Steps frames itself. Blender's own player runs only for sound, which nothing else can play."""
 
     def __init__(self, camera_ids: CameraIds) -> None:
         self.is_playing_sound = False

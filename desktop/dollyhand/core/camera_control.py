@@ -175,7 +175,7 @@ class CameraControl:
 
     @contextmanager
     def edit_keys(self, camera_id: str, channels: Collection[Channel]) -> Iterator[Rig]:
-        """Put the camera's base back while its keys change, so that no live value is taken for a resting one."""
+        """Put the camera's base back while its keys change, so no live value is taken for a resting one."""
         rig = self.get_rig(camera_id)
         rig.sync_camera(is_recording=False)
         rig.camera.write_values({})

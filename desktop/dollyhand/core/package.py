@@ -1,4 +1,4 @@
-"""The interface that a 3D package fills in. World space is right-handed with Z up; a Y-up package converts."""
+"""The interface that a 3D package fills in. Space is right-handed, Z up; a Y-up package converts."""
 
 from collections.abc import Collection
 from dataclasses import dataclass

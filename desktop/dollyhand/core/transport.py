@@ -39,7 +39,7 @@ class Transport:
         self._frame_rate = self._timeline.get_fps() * speed
 
     def sync_clock(self, elapsed: float, received_at: float) -> None:
-        """Follow the phone, for which `elapsed` s had passed by `received_at`. The least delayed report wins."""
+        """Follow the phone, for which `elapsed` s had passed by `received_at`. The quickest report wins."""
         self._start_time = min(self._start_time, received_at - elapsed)
 
     def pause(self) -> None:

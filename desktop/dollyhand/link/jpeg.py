@@ -25,7 +25,7 @@ class JpegEncoder:
         ):
             raise OSError(f"JPEG encoding failed: {output.geterror()}")
         jpeg = self._path.read_bytes()
-        # Some file systems flush a file to disk when it is truncated and rewritten; a new one stays in memory.
+        # Some file systems flush a file to disk when it is overwritten; a new one stays in memory.
         self._path.unlink()
         return jpeg
 

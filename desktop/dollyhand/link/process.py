@@ -24,7 +24,7 @@ class HelperProcess:
     def __init__(self, settings: HelperSettings) -> None:
         """Start the helper and connect to it. Raises OSError if that fails."""
         if hasattr(signal, "SIGPIPE"):
-            # Python ignores this signal unless it is embedded. A write to a dead helper would kill the package.
+            # Python ignores this signal unless it is embedded. A write to a dead helper would be fatal.
             signal.signal(signal.SIGPIPE, signal.SIG_IGN)
         with ExitStack() as resources:
             work_directory = tempfile.mkdtemp(prefix="dollyhand-")

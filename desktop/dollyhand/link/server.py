@@ -25,6 +25,8 @@ from .pipe import PackagePipe
 from .settings import HelperSettings
 from .validation import MessageValidator
 
+SCHEMA_PATH = Path(__file__).with_name("app-messages.schema.json")
+"""Generated from the app's zod schemas when the zip is built."""
 MAX_FPS = 60
 MAX_WAITING_SOCKETS = 8
 MAX_READ_BYTES = 1024 * 1024
@@ -52,7 +54,7 @@ class LinkServer:
     def __init__(self, settings: HelperSettings, connection: Connection) -> None:
         self._settings = settings
         self._pipe = PackagePipe(connection)
-        self._validator = MessageValidator()
+        self._validator = MessageValidator(json.loads(SCHEMA_PATH.read_bytes()))
         self._authenticator = Authenticator(
             PairingStore(Path(settings.pairings_path)),
             self._validator,

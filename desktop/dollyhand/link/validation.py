@@ -3,7 +3,6 @@
 import json
 import math
 from collections.abc import Iterator
-from pathlib import Path
 from typing import NoReturn
 
 import fastjsonschema
@@ -12,8 +11,6 @@ from .messages import InvalidMessageError, Message
 
 MAX_MESSAGE_BYTES = 64 * 1024
 MIN_QUATERNION_LENGTH = 1e-6
-SCHEMA_PATH = Path(__file__).with_name("app-messages.schema.json")
-"""Generated from the app's zod schemas when the zip is built."""
 
 
 def parse_message(data: str | bytes) -> Message:
@@ -33,9 +30,9 @@ def parse_message(data: str | bytes) -> Message:
 class MessageValidator:
     """Holds one compiled schema for each `type` and `action`, so that an error names the wrong field."""
 
-    def __init__(self) -> None:
+    def __init__(self, root_schema: Message) -> None:
         self._schemas: dict[str, dict[str | None, Message]] = {}
-        for schema in _list_variants(json.loads(SCHEMA_PATH.read_bytes())):
+        for schema in _list_variants(root_schema):
             fields = schema["properties"]
             action = fields.get("action", {})
             compiled = {"validate": fastjsonschema.compile(schema), "schema": schema}

@@ -24,7 +24,10 @@ jest.mock('expo-screen-orientation', () => ({
 jest.mock('expo-secure-store', () => mockNativeModule('secureStore'));
 jest.mock('expo-sensors', () => mockNativeModule('sensors'));
 // expo-router's test helpers install Reanimated's own mock, which lacks this hook.
-jest.mock('react-native-reanimated/mock', () => ({ ...jest.requireActual('react-native-reanimated/mock'), useReducedMotion: () => false }));
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('../../../modules/dolly-monitor/src', () => mockNativeModule('dollyMonitor'));
 jest.mock('../../../modules/dolly-tracker/src', () => mockNativeModule('dollyTracker'));

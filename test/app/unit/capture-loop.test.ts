@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DEFAULT_MOTION_SETTINGS, type MotionSettings } from '@/api/host-settings';
 import type { Quaternion, Vector3 } from '@/api/protocol/fields';

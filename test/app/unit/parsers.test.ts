@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parsePairingLink, parseTypedAddress } from '@/api/link/address';
 import { parseMessage } from '@/api/link/plugin-socket';

@@ -108,3 +108,15 @@ def fail_next_focus_pick():
 
 def freeze_soon(seconds):
     bpy.app.timers.register(lambda: time.sleep(seconds))
+
+
+def show_addon_preferences():
+    run_operator("preferences.addon_show", module=ADDON_MODULE)
+
+
+def allow_phone(code):
+    run_operator("dollyhand.answer_approval", code=code, allow=True)
+
+
+def list_take_smoothings():
+    return [take.smoothing for take in get_addon_runtime().take_storage.list_takes().values()]

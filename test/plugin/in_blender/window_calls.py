@@ -1,7 +1,7 @@
 """Windows, workspaces and preferences."""
 
 import bpy
-from addon_calls import get_main_window
+from addon_calls import get_main_window, import_addon_module, run_operator
 from bpy_extras.object_utils import world_to_camera_view
 from mathutils import Vector
 
@@ -70,3 +70,36 @@ def project_point(camera_name, point):
     get_main_window().view_layer.update()
     x, y, _ = world_to_camera_view(get_main_window().scene, bpy.data.objects[camera_name], Vector(point))
     return [x, 1 - y]
+
+
+def show_sidebar():
+    """Open the sidebar on the add-on's tab. Where none can be selected, the others are removed."""
+    can_select_tab = bpy.app.version >= (4, 2, 0)
+    for panel in [] if can_select_tab else reversed(bpy.types.Panel.__subclasses__()):
+        is_in_sidebar = panel.is_registered and (panel.bl_space_type, panel.bl_region_type) == (
+            "VIEW_3D",
+            "UI",
+        )
+        if is_in_sidebar and "dollyhand" not in panel.__module__:
+            bpy.utils.unregister_class(panel)
+    get_main_window().view_layer.objects.active = None
+    [area] = list_3d_areas([get_main_window().screen])
+    area.spaces.active.show_region_ui = True
+    redraw_window()
+    if can_select_tab:
+        next(region for region in area.regions if region.type == "UI").active_panel_category = "Dollyhand"
+        redraw_window()
+
+
+def redraw_window():
+    run_operator("wm.redraw_timer", type="DRAW_WIN_SWAP", iterations=1)
+
+
+def save_pairing_code(path):
+    """Write the icon that the panel shows as a JPEG."""
+    [preview] = import_addon_module("blender.ui.qr_icon")._previews.values()
+    image = bpy.data.images.new("Code", *preview.image_size)
+    image.pixels = preview.image_pixels_float[:]
+    image.scale(640, 640)
+    image.filepath_raw, image.file_format = path, "JPEG"
+    image.save()

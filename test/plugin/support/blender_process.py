@@ -25,13 +25,14 @@ class BlenderCallError(Exception):
 class BlenderProcess:
     """A real Blender with a window. Unknown attributes call the functions in `in_blender`."""
 
-    def __init__(self, profile_directory, window_size=(320, 240), extra_modules=()):
+    def __init__(self, profile_directory, window_size=(640, 480), extra_modules=()):
         self.profile_directory = Path(profile_directory)
         self.temporary_directory = Path(tempfile.mkdtemp(prefix="blender-"))
         executable = shutil.which(os.environ.get("BLENDER", "blender"))
         # A distribution's Blender takes the first Python on PATH, which must be the system's.
         environment = {**os.environ, "PATH": f"{Path(executable).parent}{os.pathsep}{os.environ['PATH']}"}
         environment.pop("PYTHONPATH", None)
+        environment["PYTHONUNBUFFERED"] = "1"
         environment["TMPDIR"] = str(self.temporary_directory)
         for name in ("CONFIG", "SCRIPTS", "EXTENSIONS"):
             directory = self.profile_directory / name.lower()
@@ -74,6 +75,10 @@ class BlenderProcess:
     def find_helpers(self):
         children = [child for child in self.process.children() if child.status() != psutil.STATUS_ZOMBIE]
         return [child for child in children if child.cmdline()[-1:] == ["link"]]
+
+    def measure_megabytes(self):
+        """The resident memory of Blender, then of its helper."""
+        return [process.memory_info().rss / 1e6 for process in (self.process, *self.find_helpers())]
 
     def quit(self):
         self._connection.close()

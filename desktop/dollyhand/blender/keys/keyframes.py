@@ -60,7 +60,7 @@ def read_keys(curve: bpy.types.FCurve | None) -> Keys:
 
 
 def write_keys(curve: bpy.types.FCurve, keys: Keys) -> None:
-    """Replace the curve's keys. `keyframe_points.insert` would be quadratic, and reshapes even free handles."""
+    """Replace the curve's keys. `keyframe_points.insert` is quadratic, and reshapes even free handles."""
     points = curve.keyframe_points
     points.clear()
     points.add(len(keys))

@@ -70,7 +70,7 @@ def ensure_take_strip(owner: bpy.types.ID, info: TakeInfo) -> bpy.types.NlaStrip
     strip = track.strips.new(info.name, info.start_frame, action)
     strip.extrapolation = "NOTHING"
     strip.use_sync_length = False
-    # Each end is clamped by the other, so the order that works depends on the frames' sign. Twice suits both.
+    # Each end is clamped by the other, so the order that works depends on the range. Twice suits any.
     for _ in range(2):
         strip.action_frame_end, strip.action_frame_start = info.end_frame, info.start_frame
     return strip

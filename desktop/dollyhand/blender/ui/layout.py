@@ -4,8 +4,8 @@ import textwrap
 
 import bpy
 
-CHARACTER_WIDTH_PIXELS = 6.2
-PANEL_PADDING_PIXELS = 70
+CHARACTER_WIDTH_PIXELS = 5.8
+PANEL_PADDING_PIXELS = 60
 
 
 class SidebarPanel:

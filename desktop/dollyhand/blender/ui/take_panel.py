@@ -62,12 +62,10 @@ def _draw_take(layout: bpy.types.UILayout, take: TakeInfo) -> None:
     add_button(title, "rename_take", {"take_name": take.name}, icon="GREASEPENCIL", emboss=False)
     add_button(title, "delete_take", {}, icon="TRASH", emboss=False)
 
-    details = [f"{take.start_frame} to {take.end_frame}"]
-    details += [f"smoothed {take.smoothing:.0f}%"] if take.smoothing else []
-    details += ["in use"] if take.is_in_use else []
+    details = f"{take.start_frame} to {take.end_frame}, {'in use' if take.is_in_use else 'reverted'}"
     detail_row = layout.row()
     detail_row.active = take.is_in_use
-    detail_row.label(text=", ".join(details), icon="CHECKMARK" if take.is_in_use else "BLANK1")
+    detail_row.label(text=details, icon="CHECKMARK" if take.is_in_use else "BLANK1")
 
     actions = layout.row(align=True)
     add_button(actions, "edit_take", {"action": "play"}, icon="PLAY")
@@ -75,7 +73,8 @@ def _draw_take(layout: bpy.types.UILayout, take: TakeInfo) -> None:
     revert = actions.row(align=True)
     revert.enabled = take.is_in_use
     add_button(revert, "edit_take", {"action": "revert"}, text="Revert")
-    add_button(actions, "smooth_take", {"strength": round(take.smoothing)}, text="Smooth")
+    strength = round(take.smoothing)
+    add_button(actions, "smooth_take", {"strength": strength}, text=f"{strength}%" if strength else "Smooth")
 
 
 def _draw_recovery(layout: bpy.types.UILayout, entries: list[RecoveryEntry]) -> None:

@@ -41,7 +41,7 @@ class TakeLibrary:
         return sorted(takes, key=lambda take: take.layer or 0, reverse=True)
 
     def add_take(self, info: TakeInfo, samples: TakeSamples, camera_id: str, source_camera_id: str) -> None:
-        """Keep and use a new take. `info.slate` names its shot, unless its source is an earlier take's copy."""
+        """Keep and use a new take. `info.slate` names its shot, unless an earlier take made its source."""
         takes = self._storage.list_takes().values()
         inherited_slates = (
             take.slate

@@ -21,7 +21,7 @@ OVERRUN_SECONDS = 0.5
 
 @dataclass(frozen=True)
 class TakeSetup:
-    """All that is known when a take starts, as JSON types. This is a stored format: see docs/stored-data.md."""
+    """All that is known when a take starts. This is a stored format: see docs/stored-data.md."""
 
     take_id: str
     camera_name: str

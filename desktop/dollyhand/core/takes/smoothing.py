@@ -5,7 +5,7 @@ import numpy as np
 from ..types import Array
 
 STRENGTHS = (0, 50, 75, 90, 100)
-CUTOFFS_HZ = (12.0, 4.5, 2.0, 1.3, 0.8)
+CUTOFFS_HZ = (12.0, 4.5, 2.0, 1.25, 0.8)
 
 
 def smooth_values(values: Array, sample_rate: float, strength: float) -> Array:
@@ -14,7 +14,7 @@ def smooth_values(values: Array, sample_rate: float, strength: float) -> Array:
     if row_count < 3:
         return values
     cutoff_hz = np.exp(np.interp(strength, STRENGTHS, np.log(CUTOFFS_HZ)))
-    # Without the line between the ends, an odd reflection is smooth there: the ends keep their value and speed.
+    # Less the line between the ends, an odd reflection is smooth there, so the ends keep value and speed.
     line = np.linspace(values[0], values[-1], row_count)
     residual = values - line
     spectrum = np.fft.rfft(np.concatenate([residual, -residual[-2:0:-1]]), axis=0)
