@@ -61,7 +61,6 @@ class Session:
             "hold": self._cameras.set_hold,
             "pick-focus": self._pick_focus,
             "place-camera": self._cameras.place_camera,
-            "pose": self._cameras.receive_pose,
             "reset-origin": lambda _: self._cameras.reset_origin(),
             "restore-camera": lambda _: self._cameras.restore_camera(),
             "run-script": self._run_script,
@@ -183,7 +182,10 @@ class Session:
         if message_type in REFUSED_IN_TAKE:
             self._prepare_command()
 
-        if message_type == "frame-ack":
+        if message_type == "pose":
+            self._cameras.receive_pose(message)
+            self._streamer.record_pose(received_at)
+        elif message_type == "frame-ack":
             self._streamer.acknowledge_frame(message["seq"], received_at)
         elif message_type == "record":
             self._review.end_review()

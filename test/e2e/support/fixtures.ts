@@ -8,6 +8,7 @@ export const CAMERA = 'objects["Camera"]';
 
 export const test = baseTest.extend<{ blender: RemoteBlender }, { sharedBlender: RemoteBlender }>({
   sharedBlender: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern
     async ({}, provide) => {
       const blender = startBlender();
       await provide(blender);

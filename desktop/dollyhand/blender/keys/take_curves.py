@@ -59,7 +59,7 @@ def find_take_track(owner: bpy.types.ID, take_id: str) -> bpy.types.NlaTrack | N
 
 
 def ensure_take_strip(owner: bpy.types.ID, info: TakeInfo) -> bpy.types.NlaStrip:
-    """Return a strip over the take's range alone. The active action would mask other strips on every frame."""
+    """Return a strip over the take's range alone. The active action would mask other strips throughout."""
     if track := find_take_track(owner, info.id):
         return track.strips[0]
     action = bpy.data.actions.new(info.name)

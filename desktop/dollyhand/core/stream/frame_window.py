@@ -8,6 +8,8 @@ from ...link.frame_buffer import SLOT_COUNT
 MIN_WINDOW = 2
 MAX_WINDOW = SLOT_COUNT
 RATE_WINDOW_SECONDS = 0.5
+DELAY_ALLOWANCE_SECONDS = 0.05
+"""Wi-Fi's round trip varies. Up to this much over the shortest one is not taken for congestion."""
 
 
 class FrameWindow:
@@ -18,13 +20,13 @@ class FrameWindow:
         self._min_round_trip = math.inf
 
     def has_room(self) -> bool:
-        """Allow as many frames as fit in the shortest round trip at the present rate, so none queues."""
+        """Allow as many frames as fit in a round trip at the present rate, so that few queue."""
         if len(self._in_flight) < MIN_WINDOW:
             return True
         if not self._acknowledgement_times:
             return False
         rate = len(self._acknowledgement_times) / RATE_WINDOW_SECONDS
-        return len(self._in_flight) < min(MAX_WINDOW, 1 + self._min_round_trip * rate)
+        return len(self._in_flight) < min(MAX_WINDOW, (self._min_round_trip + DELAY_ALLOWANCE_SECONDS) * rate)
 
     def add_frame(self, draw_start_time: float) -> int:
         """Return the frame's sequence number."""

@@ -11,6 +11,7 @@ from .draw_quality import DrawQuality
 from .frame_window import FrameWindow
 from .link_quality import JPEG_QUALITIES, LinkQuality
 from .meter import StreamMeter, StreamReading
+from .pose_wait import PoseWait
 from .view_change import is_visibly_different
 
 REST_DELAY_SECONDS = 0.5
@@ -29,6 +30,7 @@ class Streamer:
         self._draw_quality = DrawQuality()
         self._link_quality = LinkQuality("medium")
         self._desktop_budget = DesktopRedrawBudget()
+        self._pose_wait = PoseWait()
         self._drawn_view: View | None = None
         self._drawn_pose_time: float | None = None
         self._is_drawn_clean = False
@@ -38,6 +40,8 @@ class Streamer:
         self._due_time = 0.0
         self._has_drawn_moving_frame = False
         self._work_start_time = 0.0
+        self._frame_seconds = 0.0
+        """What the frame of the last tick took; 0 if it drew none."""
 
     @property
     def is_active(self) -> bool:
@@ -65,18 +69,20 @@ class Streamer:
     def acknowledge_frame(self, sequence: int, received_at: float) -> None:
         self._window.acknowledge_frame(sequence, received_at)
 
+    def record_pose(self, received_at: float) -> None:
+        self._pose_wait.record_pose(received_at)
+
     def begin_tick(self) -> float:
         """Measure the last tick, with the desktop redraw after it. Return how long to wait for a message."""
         now = time.perf_counter()
         self._desktop_budget.finish_redraw(now)
+        self._frame_seconds = now - self._work_start_time if self._has_drawn_moving_frame else 0
         if self._has_drawn_moving_frame:
             self._has_drawn_moving_frame = False
-            self._draw_quality.record_cost(now - self._work_start_time, self._get_interval(), now)
-        return (
-            min(MAX_WAIT_SECONDS, max(0, self._due_time - now))
-            if self._is_frame_waiting
-            else MAX_WAIT_SECONDS
-        )
+            self._draw_quality.record_cost(self._frame_seconds, self._get_interval(), now)
+        if self._is_frame_waiting:
+            return min(MAX_WAIT_SECONDS, max(0, self._due_time - now, self._pose_wait.end_time - now))
+        return MAX_WAIT_SECONDS
 
     def end_tick(self, work_start_time: float, has_redrawn_desktop: bool) -> None:
         self._work_start_time = work_start_time
@@ -110,7 +116,9 @@ class Streamer:
             if self._is_drawn_clean or not self._is_resting(now):
                 return
 
-        if now < self._due_time:
+        if self._frame_seconds:
+            self._pose_wait.plan_wait(self._frame_seconds, 1 / self._config["captureFps"], now)
+        if now < max(self._due_time, self._pose_wait.end_time):
             self._is_frame_waiting = True
         elif not self._window.has_room():
             self._meter.set_blocked(True, now)
