@@ -24,7 +24,7 @@ from .timeline import BlenderTimeline
 logger = logging.getLogger("dollyhand")
 
 CONNECTED_INTERVAL_SECONDS = 0.002
-WAITING_INTERVAL_SECONDS = 0.05
+WAITING_INTERVAL_SECONDS = 0.15
 
 
 class Runtime:

@@ -62,7 +62,7 @@ class LinkSupervisor:
         """Return the `connected`, `disconnected` and `message` events, waiting up to `timeout` s for one."""
         if self._helper is None:
             return []
-        if time.perf_counter() - self._alive_time > ALIVE_INTERVAL_SECONDS:
+        if self.status.phone_name and time.perf_counter() - self._alive_time > ALIVE_INTERVAL_SECONDS:
             self._alive_time = time.perf_counter()
             self._send_command({"type": "alive"})
 
