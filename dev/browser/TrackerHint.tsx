@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Capsule } from '@/components/viewfinder/Capsule';
+import { useRecording } from '@/stores/recording';
 
-/** Explains the keyboard tracker, until it is first used. */
+/** Explains the keyboard tracker, until it is first used or a take is recorded. */
 export function TrackerHint(): ReactElement | null {
   const [isShown, setIsShown] = useState(true);
+  const hasRecorded = useRecording((recording) => recording.plan !== null);
   useEffect(() => {
     const controller = new AbortController();
     const options = { signal: controller.signal, capture: true };
@@ -18,7 +20,7 @@ export function TrackerHint(): ReactElement | null {
     );
     return () => controller.abort();
   }, []);
-  if (!isShown) return null;
+  if (!isShown || hasRecorded) return null;
 
   return (
     <Capsule style={styles.hint}>

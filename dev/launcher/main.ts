@@ -23,6 +23,7 @@ const DEV_DIRECTORY = join(PROJECT_DIRECTORY, 'dev');
 async function startPlugin(address: string, onPairingLink: (link: string) => void): Promise<void> {
   const executable = findBlender();
   if (executable === null) {
+    if (address !== LOOPBACK) throw new Error('A phone needs a real Blender. Install it, or set BLENDER.');
     console.log(
       'Blender was not found, so a stand-in plug-in serves a still picture. Set BLENDER to use one.',
     );
@@ -58,7 +59,8 @@ function startAppServer(port: number, isForPhone: boolean): void {
   const options = isForPhone ? ['--dev-client', '--lan', '--scheme', 'dollyhand'] : ['--web', '--localhost'];
   const expo = spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--port', `${port}`, ...options], {
     cwd: DEV_DIRECTORY,
-    env: EXPO_ENVIRONMENT,
+    // Bonjour lets the development build list this server by itself.
+    env: { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_BONJOUR: isForPhone ? '1' : '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   // Piped, Expo does not clear the terminal over the pairing link.
@@ -82,6 +84,8 @@ async function runLauncher(): Promise<void> {
       console.log(`Open it in a browser: ${link.replace('dollyhand://', `http://localhost:${appPort}/`)}\n`);
   });
   startAppServer(appPort, phone);
+  if (phone)
+    console.log(`On the phone, pick this server, or enter the pairing link's host with port ${appPort}.`);
 }
 
 runLauncher().catch((error: unknown) => {

@@ -1,13 +1,7 @@
 /** Settings that are saved for each host. */
 import { z } from 'zod';
 
-import {
-  CAPTURE_FPS_RANGE,
-  PERCENT_RANGE,
-  POSITION_SCALE_RANGE,
-  STREAM_FPS_RANGE,
-  TILT_OFFSET_DEGREES_RANGE,
-} from '@/constants/limits';
+import { CAPTURE_FPS_RANGE, PERCENT_RANGE, POSITION_SCALE_RANGE, STREAM_FPS_RANGE } from '@/constants/limits';
 
 import {
   channelSchema,
@@ -30,8 +24,6 @@ export const motionSettingsSchema = z.object({
   lockRot: z.boolean(),
   keyPolicy: keyPolicySchema,
   levelHorizon: z.boolean(),
-  /** Positive values aim the camera above the phone. */
-  tiltOffsetDegrees: createNumberSchema(TILT_OFFSET_DEGREES_RANGE),
 });
 
 const markSchema = transformSchema.extend({
@@ -72,7 +64,6 @@ export const DEFAULT_MOTION_SETTINGS: MotionSettings = {
   lockRot: false,
   keyPolicy: 'replaceRange',
   levelHorizon: false,
-  tiltOffsetDegrees: 0,
 };
 
 export const DEFAULT_TOOL_SETTINGS: ToolSettings = {

@@ -1,10 +1,10 @@
 /** The inertial sensors: attitude and user acceleration. */
 import * as ScreenOrientation from 'expo-screen-orientation';
 import { DeviceMotion } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import type { Quaternion } from '@/api/protocol/fields';
-import { createRotation, multiplyRotations, X_AXIS, Y_AXIS, Z_AXIS } from '@/motion/rotation';
+import { createRotation, multiplyRotations, rotateVector, X_AXIS, Y_AXIS, Z_AXIS } from '@/motion/rotation';
 import { SensorClock } from '@/motion/sensor-clock';
 import { getMonotonicSeconds } from '@/utils/clock';
 
@@ -20,6 +20,7 @@ export interface AttitudeReading {
 /** Android rounds the interval up to whole display frames, so 16 ms would give 40 Hz. The capture loop paces. */
 const UPDATE_INTERVAL_MS = 8;
 const IOS_SCREEN_ROTATIONS: Partial<Record<ScreenOrientation.Orientation, number>> = {
+  [ScreenOrientation.Orientation.PORTRAIT_UP]: 0,
   [ScreenOrientation.Orientation.LANDSCAPE_RIGHT]: 90,
   [ScreenOrientation.Orientation.PORTRAIT_DOWN]: 180,
   [ScreenOrientation.Orientation.LANDSCAPE_LEFT]: 270,
@@ -44,15 +45,19 @@ export async function watchAttitude(
     // Android leaves out a sensor that has not reported yet.
     const t = rotation ? clock.convertTime(rotation.timestamp, getMonotonicSeconds()) : null;
     if (t === null) return;
+    const attitude = multiplyRotations(
+      createRotation(Z_AXIS, rotation.alpha),
+      createRotation(X_AXIS, rotation.beta),
+      createRotation(Y_AXIS, rotation.gamma),
+    );
     onReading({
       t,
-      attitude: multiplyRotations(
-        createRotation(Z_AXIS, rotation.alpha),
-        createRotation(X_AXIS, rotation.beta),
-        createRotation(Y_AXIS, rotation.gamma),
-      ),
+      attitude,
       acceleration: acceleration ? Math.hypot(acceleration.x, acceleration.y, acceleration.z) : Infinity,
-      screenRotation: Platform.OS === 'ios' ? (IOS_SCREEN_ROTATIONS[screenOrientation] ?? 0) : orientation,
+      screenRotation:
+        Platform.OS === 'ios'
+          ? (IOS_SCREEN_ROTATIONS[screenOrientation] ?? inferScreenRotation(attitude))
+          : orientation,
     });
   });
   signal.addEventListener('abort', () => {
@@ -60,4 +65,11 @@ export async function watchAttitude(
     orientationSubscription.remove();
   });
   return true;
+}
+
+/** For when iOS calls the orientation unknown: a landscape screen has the device's upper long edge at its top. */
+function inferScreenRotation(attitude: Quaternion): number {
+  const { width, height } = Dimensions.get('window');
+  if (width < height) return 0;
+  return rotateVector(X_AXIS, attitude)[2] > 0 ? 90 : 270;
 }

@@ -9,6 +9,7 @@ import {
   unlockAsync,
 } from 'expo-screen-orientation';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { Dimensions } from 'react-native';
 
 import type { AppServices } from '@/api/services';
 
@@ -16,12 +17,19 @@ import { NativeMonitor } from './NativeMonitor';
 import { phoneTracker } from './phone-tracker';
 
 const ORIENTATION_LOCKS = {
-  [Orientation.UNKNOWN]: OrientationLock.DEFAULT,
   [Orientation.PORTRAIT_UP]: OrientationLock.PORTRAIT_UP,
   [Orientation.PORTRAIT_DOWN]: OrientationLock.PORTRAIT_DOWN,
   [Orientation.LANDSCAPE_LEFT]: OrientationLock.LANDSCAPE_LEFT,
   [Orientation.LANDSCAPE_RIGHT]: OrientationLock.LANDSCAPE_RIGHT,
 };
+
+async function lockOrientation(): Promise<void> {
+  const orientation = await getOrientationAsync();
+  if (orientation !== Orientation.UNKNOWN) return lockAsync(ORIENTATION_LOCKS[orientation]);
+  // iOS reports this for a phone that lay flat when its screen last turned.
+  const { width, height } = Dimensions.get('window');
+  return lockAsync(width > height ? OrientationLock.LANDSCAPE : OrientationLock.PORTRAIT_UP);
+}
 
 /** Every service that a phone itself provides. */
 export function createPhoneServices(): Omit<AppServices, 'access'> {
@@ -37,8 +45,7 @@ export function createPhoneServices(): Omit<AppServices, 'access'> {
     },
     display: {
       setKeptAwake: (isKeptAwake) => (isKeptAwake ? activateKeepAwakeAsync() : deactivateKeepAwake()),
-      setOrientationLocked: async (isLocked) =>
-        isLocked ? lockAsync(ORIENTATION_LOCKS[await getOrientationAsync()]) : unlockAsync(),
+      setOrientationLocked: (isLocked) => (isLocked ? lockOrientation() : unlockAsync()),
     },
     tracker: phoneTracker,
     Monitor: NativeMonitor,

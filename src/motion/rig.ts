@@ -1,4 +1,4 @@
-/** From the phone's pose to the camera's: origin, scale, locks, level horizon and stabilizer. */
+/** From the phone's pose to the camera's: origin, scale, locks and level horizon. */
 import type { MotionSettings } from '@/api/host-settings';
 import type { Transform, Vector3 } from '@/api/protocol/fields';
 
@@ -10,10 +10,8 @@ import {
   multiplyRotations,
   removeRoll,
   rotateVector,
-  X_AXIS,
   Z_AXIS,
 } from './rotation';
-import { stabilizeTransform } from './stabilizer';
 
 export interface Rig {
   /** The camera at the last rebase. */
@@ -22,9 +20,6 @@ export interface Rig {
   reference: Transform;
   /** Radians about Z that turn the phone's heading into the camera's. */
   heading: number;
-  /** The camera before the stabilizer. */
-  target: Transform;
-  output: Transform;
 }
 
 export interface RigStep {
@@ -35,51 +30,35 @@ export interface RigStep {
 }
 
 export function createRig(camera: Transform, phone: Transform): Rig {
-  const heading = getHeading(camera.quat) - getHeading(phone.quat);
-  return { origin: camera, reference: phone, heading, target: camera, output: camera };
+  return { origin: camera, reference: phone, heading: getHeading(camera.quat) - getHeading(phone.quat) };
 }
 
-/** Makes `phone` stand for where the camera is heading now. The stabilizer carries on, so nothing jumps. */
-export function rebaseRig(rig: Rig, phone: Transform): Rig {
-  return { ...createRig(rig.target, phone), output: rig.output };
-}
-
-export function advanceRig(rig: Rig, phone: Transform, settings: MotionSettings): Rig {
-  const target = { pos: solvePosition(rig, phone.pos, settings), quat: rig.origin.quat };
-  if (!settings.lockRot) {
-    const turn = createRotation(Z_AXIS, rig.heading);
-    const phoneChange = multiplyRotations(phone.quat, invertRotation(rig.reference.quat));
-    const rotation = multiplyRotations(turn, phoneChange, invertRotation(turn), rig.origin.quat);
-    target.quat = settings.levelHorizon ? removeRoll(rotation) : rotation;
-  }
-  return { ...rig, target, output: stabilizeTransform(rig.output, target, settings.stabilizer) };
+export function solveRig(rig: Rig, phone: Transform, settings: MotionSettings): Transform {
+  const turn = createRotation(Z_AXIS, rig.heading);
+  const pos = addMove(
+    rig.origin.pos,
+    rotateVector(addScaledVector(phone.pos, rig.reference.pos, -1), turn),
+    settings,
+  );
+  if (settings.lockRot) return { pos, quat: rig.origin.quat };
+  const phoneChange = multiplyRotations(phone.quat, invertRotation(rig.reference.quat));
+  const quat = multiplyRotations(turn, phoneChange, invertRotation(turn), rig.origin.quat);
+  return { pos, quat: settings.levelHorizon ? removeRoll(quat) : quat };
 }
 
 /** Moves the whole tracked space, as the thumb sticks do. A pan turns it about the camera. */
-export function driveRig(rig: Rig, phonePosition: Vector3, step: RigStep, settings: MotionSettings): Rig {
-  const move = rotateVector(step.move, createRotation(Z_AXIS, getHeading(rig.target.quat)));
+export function driveRig(rig: Rig, phone: Transform, step: RigStep, settings: MotionSettings): Rig {
+  const camera = solveRig(rig, phone, settings);
+  const move = rotateVector(step.move, createRotation(Z_AXIS, getHeading(camera.quat)));
   const pan = settings.lockRot ? 0 : step.pan;
   return {
-    ...rig,
     origin: {
-      pos: addMove(solvePosition(rig, phonePosition, settings), move, settings),
+      pos: addMove(camera.pos, move, settings),
       quat: multiplyRotations(createRotation(Z_AXIS, pan), rig.origin.quat),
     },
-    reference: { ...rig.reference, pos: phonePosition },
+    reference: { pos: phone.pos, quat: rig.reference.quat },
     heading: rig.heading + pan,
   };
-}
-
-/** Tilts the camera up against the phone. `rig` must just have been rebased. */
-export function tiltRig(rig: Rig, radians: number): Rig {
-  const quat = multiplyRotations(rig.origin.quat, createRotation(X_AXIS, radians));
-  const origin = { ...rig.origin, quat };
-  return { ...rig, origin, target: origin };
-}
-
-function solvePosition(rig: Rig, phonePosition: Vector3, settings: MotionSettings): Vector3 {
-  const move = addScaledVector(phonePosition, rig.reference.pos, -1);
-  return addMove(rig.origin.pos, rotateVector(move, createRotation(Z_AXIS, rig.heading)), settings);
 }
 
 function addMove(position: Vector3, [x, y, z]: Vector3, settings: MotionSettings): Vector3 {

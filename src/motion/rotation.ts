@@ -69,7 +69,12 @@ export function getHeading(rotation: Quaternion): number {
 
 /** Radians by which the camera is turned counter-clockwise about its lens, as its operator sees it. */
 export function getRoll(rotation: Quaternion): number {
-  return Math.atan2(rotateVector(X_AXIS, rotation)[2], rotateVector(Y_AXIS, rotation)[2]);
+  const [x, y] = rotateVector(X_AXIS, multiplyRotations(invertRotation(removeRoll(rotation)), rotation));
+  return Math.atan2(y, x);
+}
+
+export function setRoll(rotation: Quaternion, radians: number): Quaternion {
+  return multiplyRotations(removeRoll(rotation), createRotation(Z_AXIS, radians));
 }
 
 export function removeRoll(rotation: Quaternion): Quaternion {

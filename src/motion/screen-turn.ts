@@ -1,26 +1,21 @@
-import { RADIANS_PER_DEGREE } from './rotation';
+import { quat } from 'gl-matrix';
+
+import type { Quaternion } from '@/api/protocol/fields';
 
 const EASING_SECONDS = 0.3;
 
-/** Spreads the quarter turn that a rotation of the screen makes in the picture over a short time. */
-export class ScreenTurnEasing {
-  private screenRotation: number | null = null;
-  private startDegrees = 0;
-  private startTime = -Infinity;
+/** The jump that a rotation of the screen would make in the picture, which is eased out instead. */
+export interface ScreenTurn {
+  startTime: number;
+  /** From the camera's rotation after the turn to the one before it, in the camera's own axes. */
+  offset: Quaternion;
+}
 
-  /** Returns the radians of roll that have not been eased out by `time`. */
-  getRemainingRoll(screenRotation: number, time: number): number {
-    if (this.screenRotation !== null && screenRotation !== this.screenRotation) {
-      const degrees = this.getRemainingDegrees(time) + screenRotation - this.screenRotation;
-      this.startDegrees = degrees - 360 * Math.round(degrees / 360);
-      this.startTime = time;
-    }
-    this.screenRotation = screenRotation;
-    return this.getRemainingDegrees(time) * RADIANS_PER_DEGREE;
-  }
-
-  private getRemainingDegrees(time: number): number {
-    const progress = Math.min(1, (time - this.startTime) / EASING_SECONDS);
-    return (this.startDegrees * (1 + Math.cos(Math.PI * progress))) / 2;
-  }
+/** Returns the part of the turn that remains at `time`, or null once it is over. */
+export function getRemainingTurn({ startTime, offset }: ScreenTurn, time: number): Quaternion | null {
+  const progress = (time - startTime) / EASING_SECONDS;
+  if (progress >= 1) return null;
+  const remaining: Quaternion = [0, 0, 0, 1];
+  quat.slerp(remaining, remaining, offset, (1 + Math.cos(Math.PI * progress)) / 2);
+  return remaining;
 }

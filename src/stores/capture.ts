@@ -54,3 +54,8 @@ export function toggleHold(): void {
   captureLoop.setHolding(holding);
   pluginLink.send({ type: 'hold', t: getMonotonicSeconds(), on: holding });
 }
+
+export function setTiltOffset(tiltOffsetDegrees: number): void {
+  captureLoop.addTilt(tiltOffsetDegrees - useSession.getState().tiltOffsetDegrees);
+  useSession.setState({ tiltOffsetDegrees });
+}

@@ -45,7 +45,7 @@ export function routeMessage(hostId: string, message: PluginMessage): void {
       useSession.setState({ stream: message });
       break;
     case 'take':
-      noteConfirmedTake(hostId, message);
+      if (!message.action) noteConfirmedTake(hostId, message);
       handleTakeConfirmed(message);
       if (message.notice) postNotice('info', message.notice);
       break;

@@ -28,6 +28,8 @@ export interface Session {
   playing: boolean;
   reviewing: boolean;
   holding: boolean;
+  /** How far the camera aims above the phone. Not saved: connecting never moves the camera. */
+  tiltOffsetDegrees: number;
 }
 
 export const useSession = create<Session>(() => ({
@@ -50,6 +52,7 @@ export const useSession = create<Session>(() => ({
   playing: false,
   reviewing: false,
   holding: false,
+  tiltOffsetDegrees: 0,
 }));
 
 export function resetSession(changes: Partial<Session> = {}): void {

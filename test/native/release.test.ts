@@ -56,6 +56,15 @@ for (const [platform, linkedPlatform] of [
       );
     });
 
+    test('the standalone bundle of the dev entry has the phone services and local access', () => {
+      const output = join(CACHE_DIRECTORY, `standalone-${platform}.js`);
+      const entry = ['--entry-file', 'dev/index.ts', '--dev', 'false'];
+      runExpo(PROJECT_DIRECTORY, 'export:embed', '--platform', platform, ...entry, '--bundle-output', output);
+
+      assert.match(readFileSync(output, 'utf8'), /DollyTracker/);
+      assert.match(readFileSync(output, 'utf8'), /The free trial has already been used/);
+    });
+
     test('both local modules are linked', () => {
       const linked = JSON.stringify(resolveNativeModules(linkedPlatform));
 

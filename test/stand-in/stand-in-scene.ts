@@ -175,7 +175,10 @@ export class StandInScene {
     const take = this.takes.get(takeId);
     if (!take) return;
     const inUse = action === 'use' || (take.inUse && action !== 'revert' && action !== 'cue');
-    this.sendTake({ ...take, ...('strength' in fields ? { smoothing: fields.strength } : fields), inUse });
+    this.sendTake(
+      { ...take, ...('strength' in fields ? { smoothing: fields.strength } : fields), inUse },
+      action,
+    );
     if (action === 'cue') this.sendOrigin();
   }
 
@@ -183,9 +186,9 @@ export class StandInScene {
     return this.cameras.find((camera) => camera.id === this.activeId);
   }
 
-  private sendTake(take: SceneTake): void {
+  private sendTake(take: SceneTake, action?: string): void {
     this.takes.set(take.takeId, take);
-    this.send({ type: 'take', ...take });
+    this.send({ type: 'take', ...take, action });
     this.send({ type: 'takes', takes: [...this.takes.values()] });
   }
 

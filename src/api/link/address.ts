@@ -79,5 +79,7 @@ function parseHostName(text: string): string | null {
     if (parts.length !== 4) return null;
     host = parts.join('.');
   }
-  return URL.canParse(`ws://${host}`) ? new URL(`ws://${host}`).hostname.toLowerCase() : null;
+  const hostname = URL.canParse(`ws://${host}`) ? new URL(`ws://${host}`).hostname.toLowerCase() : '';
+  // The URL parser also accepts names such as `a..b`, on which Android's socket throws in native code.
+  return hostname.startsWith('[') || z.hostname().safeParse(hostname).success ? hostname : null;
 }

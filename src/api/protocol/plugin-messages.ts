@@ -137,8 +137,13 @@ export const pluginMessageSchema = z.discriminatedUnion('type', [
     /** Why there is no picture, or why the shading fell back; fit to show. */
     notice: z.string().optional(),
   }),
-  /** `notice` says what became of hand-edited keys, or of a take that is not in the open file. */
-  sceneTakeSchema.extend({ type: z.literal('take'), notice: z.string().optional() }),
+  sceneTakeSchema.extend({
+    type: z.literal('take'),
+    /** The `edit-take` action that this answers. Without one, it confirms a recording. */
+    action: z.string().optional(),
+    /** What became of hand-edited keys, or of a take that is not in the open file; fit to show. */
+    notice: z.string().optional(),
+  }),
   /** Every take in the open file, on every change. */
   z.object({ type: z.literal('takes'), takes: z.array(sceneTakeSchema) }),
   /** Positions before the stabilizer and as keyed, at the same instants; at most 600 of each. */

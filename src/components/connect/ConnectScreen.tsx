@@ -13,6 +13,7 @@ import { useAccess } from '@/stores/access';
 import { connect } from '@/stores/connection';
 import { getHostTarget, useHosts } from '@/stores/hosts';
 import { postNotice } from '@/stores/notices';
+import { useSession } from '@/stores/session';
 
 import { ConnectionStatus } from './ConnectionStatus';
 import { HostRow } from './HostRow';
@@ -31,12 +32,13 @@ const openAddressForm = (): void => runWithAccess(() => router.push('/address'))
 
 export function ConnectScreen(): ReactElement {
   const hosts = useHosts((state) => state.hosts);
+  const isConnecting = useSession((session) => session.state === 'connecting');
   usePairingPrompt();
 
   return (
     <Screen title="Connect" action={<SettingsButton />}>
       <ConnectionStatus />
-      {hosts.length === 0 ? (
+      {hosts.length === 0 && !isConnecting && (
         <Placeholder
           icon="desktop-outline"
           headline="No computers yet"
@@ -48,7 +50,8 @@ export function ConnectScreen(): ReactElement {
           </ButtonRow>
           <Button kind="plain" label="Install the Blender add-on" onPress={() => router.push('/help')} />
         </Placeholder>
-      ) : (
+      )}
+      {hosts.length > 0 && (
         <>
           <Section title="Computers">
             {hosts.map((host) => (

@@ -8,6 +8,7 @@ import { SliderRow } from '@/components/ui/SliderRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TILT_OFFSET_DEGREES_RANGE } from '@/constants/limits';
 import { useHostSetup } from '@/hooks/use-host-setup';
+import { setTiltOffset } from '@/stores/capture';
 import { updateMotionSettings } from '@/stores/hosts';
 import { deleteMark, goToMark, saveMark } from '@/stores/marks';
 import { useSession } from '@/stores/session';
@@ -15,7 +16,8 @@ import { useSession } from '@/stores/session';
 import { ToolSwitch } from './ToolSwitch';
 
 export function MovingTools(): ReactElement {
-  const { levelHorizon, tiltOffsetDegrees } = useHostSetup((setup) => setup.settings);
+  const levelHorizon = useHostSetup(({ settings }) => settings.levelHorizon);
+  const tiltOffsetDegrees = useSession((session) => session.tiltOffsetDegrees);
   const marks = useHostSetup(({ tools }) => tools.marks);
   const hasCamera = useSession((session) => session.activeCameraId !== null);
   return (
@@ -40,7 +42,7 @@ export function MovingTools(): ReactElement {
           value={tiltOffsetDegrees}
           valueText={`${tiltOffsetDegrees}°`}
           scale={TILT_OFFSET_DEGREES_RANGE}
-          onChange={(degrees) => updateMotionSettings({ tiltOffsetDegrees: degrees })}
+          onChange={setTiltOffset}
         />
       </Section>
       <Section title="Marks">

@@ -34,6 +34,7 @@ export function PanelHeader({ title, onBack, children }: PanelHeaderProps): Reac
 export function PanelScroll({ children }: PropsWithChildren): ReactElement {
   return (
     <ScrollView
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.column, styles.scrollContent]}
     >

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,7 +35,11 @@ export function SidePanel({ name, isPortrait }: { name: PanelName; isPortrait: b
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={isPortrait ? styles.fill : landscapeLayout}>
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      style={isPortrait ? styles.fill : landscapeLayout}
+    >
       <Animated.View style={[styles.fill, { paddingBottom: insets.bottom }, slideStyle]}>
         <Panel />
       </Animated.View>

@@ -41,7 +41,7 @@ export function Row({
         </View>
       )}
       <View style={styles.text}>
-        <AppText numberOfLines={2}>{label}</AppText>
+        <AppText numberOfLines={4}>{label}</AppText>
         {detail !== undefined && (
           <AppText variant="footnote" tone="secondary" numberOfLines={4}>
             {detail}

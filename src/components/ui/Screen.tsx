@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useIsLowWindow } from '@/hooks/use-is-low-window';
 import { usePalette } from '@/theme/palette';
 import { Size, Spacing } from '@/theme/tokens';
 
@@ -15,18 +16,15 @@ interface ScreenProps extends PropsWithChildren {
   action?: ReactNode;
 }
 
-/** In a window lower than this, the title moves into the bar. */
-const COMPACT_HEIGHT = 500;
-
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
 
-/** A scrolling page of a readable width, under a large title. */
+/** A scrolling page of a readable width, under a large title that moves into the bar in a low window. */
 export function Screen({ title, hasBack, action, children }: ScreenProps): ReactElement {
   const palette = usePalette();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsLowWindow();
   const heading = title !== undefined && (
     <AppText
       role="heading"

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { type AccessibilityProps, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -10,9 +11,13 @@ import Animated, {
 import { playHaptic } from '@/stores/haptics';
 import { Animation } from '@/theme/tokens';
 
-export interface SpringPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface SpringPressableProps extends PropsWithChildren<AccessibilityProps> {
   onPress(): void;
+  disabled?: boolean;
+  hitSlop?: number;
   pressedScale?: number;
+  /** Takes presses while another finger drags. On Android, React Native's own Pressable gets none then. */
+  worksDuringDrag?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,8 +28,10 @@ const PRESSED_DIMMING = 0.25;
 export function SpringPressable({
   onPress,
   pressedScale = 0.95,
+  worksDuringDrag,
   disabled,
   style,
+  children,
   ...props
 }: SpringPressableProps): ReactElement {
   const shrinkage = useReducedMotion() ? 0 : 1 - pressedScale;
@@ -33,19 +40,25 @@ export function SpringPressable({
     opacity: disabled ? DISABLED_OPACITY : 1 - pressDepth.get() * PRESSED_DIMMING,
     transform: [{ scale: 1 - pressDepth.get() * shrinkage }],
   }));
+  const pressableProps = {
+    role: 'button' as const,
+    disabled,
+    onPressIn: () => pressDepth.set(withSpring(1, Animation.spring)),
+    onPressOut: () => pressDepth.set(withSpring(0, Animation.spring)),
+    onPress() {
+      playHaptic();
+      onPress();
+    },
+    ...props,
+  };
 
-  return (
-    <AnimatedPressable
-      role="button"
-      disabled={disabled}
-      onPressIn={() => pressDepth.set(withSpring(1, Animation.spring))}
-      onPressOut={() => pressDepth.set(withSpring(0, Animation.spring))}
-      onPress={() => {
-        playHaptic();
-        onPress();
-      }}
-      style={[style, animatedStyle]}
-      {...props}
-    />
+  return worksDuringDrag ? (
+    <GesturePressable aria-disabled={disabled} {...pressableProps}>
+      <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>
+    </GesturePressable>
+  ) : (
+    <AnimatedPressable style={[style, animatedStyle]} {...pressableProps}>
+      {children}
+    </AnimatedPressable>
   );
 }

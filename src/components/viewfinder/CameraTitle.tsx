@@ -17,6 +17,9 @@ import { RoundButton } from './RoundButton';
 export function CameraTitle(): ReactElement {
   const name = useSession((session) => selectActiveCamera(session)?.name ?? 'No camera');
   const isInTake = useRecording(selectIsInTake);
+  // A frozen Blender must not trap the operator. The take is confirmed on the next connection.
+  const isSaving = useRecording(({ phase }) => phase === 'saving');
+  const backButton = <RoundButton icon="chevron-back" label="Disconnect" onPress={disconnect} />;
   const title = (
     <Capsule style={styles.capsule}>
       <AppText variant="readout" numberOfLines={1} style={styles.name}>
@@ -28,9 +31,7 @@ export function CameraTitle(): ReactElement {
 
   return (
     <View style={styles.row}>
-      <HiddenInTake>
-        <RoundButton icon="chevron-back" label="Disconnect" onPress={disconnect} />
-      </HiddenInTake>
+      {isSaving ? backButton : <HiddenInTake>{backButton}</HiddenInTake>}
       {isInTake ? (
         title
       ) : (

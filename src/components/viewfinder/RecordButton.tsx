@@ -23,6 +23,7 @@ export function RecordButton(): ReactElement {
 
   return (
     <SpringPressable
+      worksDuringDrag
       aria-label={isInTake ? 'Stop' : 'Record'}
       disabled={isSaving || (!hasCamera && !isInTake)}
       onPress={isInTake ? stopTake : requestTake}

@@ -12,6 +12,7 @@ export function HoldButton(): ReactElement {
   const isHolding = useSession((session) => session.holding);
   return (
     <RoundButton
+      worksDuringDrag
       icon="hand-left"
       label="Hold"
       caption="Hold"
@@ -25,6 +26,7 @@ export function HoldButton(): ReactElement {
 export function ResetOriginButton(): ReactElement {
   return (
     <RoundButton
+      worksDuringDrag
       icon="locate"
       label="Reset origin"
       caption="Reset"

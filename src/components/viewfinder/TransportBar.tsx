@@ -63,7 +63,7 @@ export function TransportBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 1, gap: 0, paddingLeft: Spacing.xs },
+  bar: { flexGrow: 1, flexShrink: 1, gap: 0, paddingLeft: Spacing.xs },
   scrubBar: { flex: 1 },
   rangeMarks: { position: 'absolute', top: 13, bottom: 13, left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 },
   rangeMark: {

@@ -9,6 +9,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { useIsLowWindow } from '@/hooks/use-is-low-window';
 import { type AccessChoice, chooseAccess, useAccess } from '@/stores/access';
 import { Corner, Spacing } from '@/theme/tokens';
 
@@ -38,8 +39,8 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <Screen hasBack={hasBack} action={!hasBack && <SettingsButton />}>
-      <View style={styles.content}>
-        <View style={styles.hero}>
+      <View style={[styles.content, isLowWindow && styles.columns]}>
+        <View style={isLowWindow ? styles.sideHero : styles.hero}>
           <Image source={require('../../../assets/icon.png')} style={styles.logo} />
           <View style={styles.titles}>
             <AppText role="heading" variant="largeTitle">
@@ -50,33 +51,35 @@ export function WelcomeScreen(): ReactElement {
             </AppText>
           </View>
         </View>
-        {level !== 'none' && (
-          <Card>
-            <Row label={statusText} {...LEVEL_ROWS[level]} />
-          </Card>
-        )}
-        {error !== null && (
-          <AppText role="alert" variant="subhead" tone="danger">
-            {error}
-          </AppText>
-        )}
-        <AccessOptions onChoose={applyChoice} />
-        <ButtonRow>
-          <Button
-            kind="plain"
-            label="Restore purchases"
-            isBusy={pendingChoice === 'restore'}
-            disabled={pendingChoice !== null}
-            onPress={() => applyChoice('restore')}
-          />
-          {!hasBack && (level === 'none' || level === 'active') && (
+        <View style={[styles.choices, isLowWindow && styles.column]}>
+          {level !== 'none' && (
+            <Card>
+              <Row label={statusText} {...LEVEL_ROWS[level]} />
+            </Card>
+          )}
+          {error !== null && (
+            <AppText role="alert" variant="subhead" tone="danger">
+              {error}
+            </AppText>
+          )}
+          <AccessOptions onChoose={applyChoice} />
+          <ButtonRow>
             <Button
               kind="plain"
-              label={level === 'none' ? 'Not now' : 'Continue'}
-              onPress={() => router.replace('/connect')}
+              label="Restore purchases"
+              isBusy={pendingChoice === 'restore'}
+              disabled={pendingChoice !== null}
+              onPress={() => applyChoice('restore')}
             />
-          )}
-        </ButtonRow>
+            {!hasBack && (level === 'none' || level === 'active') && (
+              <Button
+                kind="plain"
+                label={level === 'none' ? 'Not now' : 'Continue'}
+                onPress={() => router.replace('/connect')}
+              />
+            )}
+          </ButtonRow>
+        </View>
       </View>
     </Screen>
   );
@@ -86,5 +89,9 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: Spacing.lg },
   hero: { flexDirection: 'row', alignItems: 'center', gap: Spacing.lg, marginBottom: Spacing.sm },
   logo: { borderRadius: Corner.sheet.borderRadius, width: 88, height: 88 },
-  titles: { flex: 1, gap: Spacing.xs },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+  sideHero: { width: '36%', gap: Spacing.md },
+  choices: { gap: Spacing.lg },
+  titles: { flexShrink: 1, gap: Spacing.xs },
 });

@@ -169,6 +169,22 @@ describe('screen rotation', () => {
     );
   });
 
+  test('a phone that is coupled half-way through its turn ends up level', () => {
+    const operator = createOperator({ phone: createQuaternion(90, -60, 0) });
+
+    const poses = Array.from({ length: 20 }, () => operator.movePhone([0, 0, 0], LEVEL, 90));
+
+    expectRotation(poses.at(-1)!.quat, [90, 0, 0]);
+  });
+
+  test('a Dutch angle of the scene camera survives the turn', () => {
+    const operator = createOperator({ camera: createQuaternion(90, 20, 0) });
+
+    const poses = Array.from({ length: 20 }, () => operator.movePhone([0, 0, 0], LEVEL, 90));
+
+    expectRotation(poses.at(-1)!.quat, [90, 20, 0]);
+  });
+
   test('a reset during the turn leaves the horizon level', () => {
     const { loop, sampleLandscape } = turnToLandscape();
     Array.from({ length: 5 }, sampleLandscape);
@@ -195,7 +211,7 @@ describe('grip', () => {
   test('a tilt offset aims the camera above the phone, on any heading', () => {
     const operator = createOperator();
 
-    operator.changeSettings({ tiltOffsetDegrees: 30 });
+    operator.loop.addTilt(30);
 
     expectRotation(operator.turnPhone(60, 0, 70).quat, [90, 0, 70]);
   });

@@ -37,12 +37,17 @@ describe('typed addresses', () => {
     },
   );
 
-  test.each(['', '192.168.1', '192.168.1.300', 'my computer', 'dollyhand://pair?host=a'])(
-    '%j is refused',
-    (text) => {
-      expect(parseTypedAddress(text, '8765')).toMatchObject({ field: 'address' });
-    },
-  );
+  test.each([
+    '',
+    '192.168.1',
+    '192.168.1.300',
+    'my computer',
+    'studio..local',
+    'a{b',
+    'dollyhand://pair?host=a',
+  ])('%j is refused', (text) => {
+    expect(parseTypedAddress(text, '8765')).toMatchObject({ field: 'address' });
+  });
 
   test('any text gives an error or a usable socket URL', () => {
     fc.assert(

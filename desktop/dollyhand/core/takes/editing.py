@@ -59,7 +59,7 @@ class TakeEditor:
         action = message["action"]
         if action == "play":
             self._play_take(info)
-            return info.build_message()
+            return {**info.build_message(), "action": action}
 
         notice = None
         if action == "star":
@@ -72,7 +72,7 @@ class TakeEditor:
             source_id = self._storage.get_source_camera_id(info.id) or self._library.get_camera_id(info)
             self._review.cue_take(source_id, info.start_frame, self._library.solve_take(info))
         self._package.document.push_undo_step(f"{action.title()} Take")
-        return self._library.get_take(info.id).build_message(notice)
+        return {**self._library.get_take(info.id).build_message(notice), "action": action}
 
     def delete_take(self, take_id: str) -> None:
         """Delete a take's data. Keys that it has on the camera stay there, as ordinary keys."""
