@@ -1,7 +1,5 @@
 """The open .blend file: its changes and its undo history."""
 
-import math
-import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -10,14 +8,11 @@ import bpy
 
 from .context import get_scene, get_view_layer, get_window
 
-UNDO_QUIET_SECONDS = 2.0
-
 
 class BlenderDocument:
     def __init__(self) -> None:
         self.revision = 0
         self.undo_count = 0
-        self._undo_time = -math.inf
         self._is_own_change = False
         self._shown_layer = ("", "")
         self._stamp_before_save: tuple[Path, int] | None = None
@@ -37,12 +32,16 @@ class BlenderDocument:
     def push_undo_step(self, name: str) -> None:
         with bpy.context.temp_override(window=get_window()):
             bpy.ops.ed.undo_push(message=f"Dollyhand: {name}")
+        self.record_change()
 
     def is_undo_history_idle(self) -> bool:
         # In the edit modes a step holds only the edited data, so it would not cover the camera.
         active_object = get_view_layer().objects.active
         is_editing = active_object is not None and active_object.mode not in ("OBJECT", "POSE")
-        return not is_editing and time.monotonic() - self._undo_time > UNDO_QUIET_SECONDS
+        with bpy.context.temp_override(window=get_window()):
+            return (
+                not is_editing and not bpy.ops.ed.redo.poll()
+            )  # A new step would discard what can be redone.
 
     def record_change(self) -> None:
         if not self._is_own_change:
@@ -50,7 +49,6 @@ class BlenderDocument:
 
     def record_undo(self) -> None:
         self.undo_count += 1
-        self._undo_time = time.monotonic()
         self.record_change()
 
     def record_save_start(self) -> None:

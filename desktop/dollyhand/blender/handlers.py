@@ -35,7 +35,7 @@ def prepare_save(*_: object) -> None:
 @persistent
 def handle_saved(*_: object) -> None:
     if get_runtime().document.was_written_by_save():
-        get_runtime().session.handle_saved()
+        get_runtime().handle_saved()
 
 
 @persistent

@@ -1,6 +1,7 @@
 """Builds the session, and runs it from one timer that outlives any exception."""
 
 import logging
+from contextlib import suppress
 from functools import cache
 
 import bpy
@@ -8,6 +9,7 @@ import bpy
 from ..core.package import Package
 from ..core.session import Session
 from ..core.takes.recovery import RecoveryStore
+from ..core.types import CommandError
 from ..link.settings import HelperSettings
 from ..link.supervisor import LinkSupervisor
 from .camera.cameras import BlenderCameras
@@ -74,11 +76,16 @@ class Runtime:
         if not bpy.app.timers.is_registered(self._timer):
             bpy.app.timers.register(self._timer, persistent=True)
 
+    def handle_saved(self) -> None:
+        self.session.handle_saved()
+        with suppress(CommandError):  # Takes of a newer format have no journals here.
+            self.recovery.saved_take_ids = set(self.take_storage.list_takes())
+
     def prepare_file_load(self) -> None:
         self._waker.set_enabled(False)
         self.session.prepare_file_load()
         self.cameras.forget_cameras()
-        self.recovery.invalidate_cache()
+        self.recovery.discard_saved_takes()
 
     def close(self) -> None:
         if bpy.app.timers.is_registered(self._timer):
@@ -89,12 +96,14 @@ class Runtime:
             self.stop_listening()
         else:
             self.link.stop_listening()
+        self.recovery.discard_saved_takes()
         logger.removeHandler(self.log)
 
     def _run_tick(self) -> float | None:
         if bpy.app.is_job_running("RENDER"):
             # Changing the scene would change the render. Messages wait, and the phone is told of that.
             self._waker.set_enabled(False)
+            self._picture.release_unused_resources(is_streaming=False)
             return WAITING_INTERVAL_SECONDS
         try:
             self.session.run_tick()

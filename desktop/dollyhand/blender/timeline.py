@@ -72,7 +72,8 @@ class BlenderTimeline:
             self.stop_playback()
         if self.is_playing_sound:
             return
-        if redraw_desktop or _has_foreign_frame_handlers():
+        # Only `frame_set` reaches negative frames whatever the preferences say.
+        if redraw_desktop or frame < 0 or _has_foreign_frame_handlers():
             self.set_frame(frame)
         elif frame != self.get_frame():
             _set_frame_without_redraw(frame)
@@ -89,7 +90,11 @@ class BlenderTimeline:
         return _is_player_running() != self.is_playing_sound
 
     def _describe_shots(self, scene: bpy.types.Scene) -> list[Message]:
-        markers = {m.frame: m for m in scene.timeline_markers if m.camera and m.camera.type == "CAMERA"}
+        markers = {
+            m.frame: m
+            for m in scene.timeline_markers
+            if m.camera and m.camera.type == "CAMERA" and m.camera.name in scene.objects
+        }
         in_frames = sorted(markers)
         out_frames = [frame - 1 for frame in in_frames[1:]] + [max([scene.frame_end, *in_frames])]
         return [

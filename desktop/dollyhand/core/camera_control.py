@@ -24,6 +24,8 @@ class CameraControl:
         self._link = link
         self._transport = transport
         self._rigs: dict[str, Rig] = {}
+        self._missing_rig: Rig | None = None
+        """The operator's camera, while a deletion or a change of scene has taken it away."""
         self._is_offset = False
         self._armed_channels: set[Channel] = set(TRANSFORM_CHANNELS)
         self._pending_pose: Message | None = None
@@ -49,12 +51,16 @@ class CameraControl:
         self.reset_origin()
 
     def forget_cameras(self) -> None:
-        self.rig = self._pending_pose = None
+        self.rig = self._missing_rig = self._pending_pose = None
         self._rigs.clear()
 
     def sync_camera(self) -> None:
         """Apply the newest pose, and take in what the timeline and the artist have done to the camera."""
+        if self._missing_rig is not None and self._missing_rig.camera.is_in_scene():
+            self._activate_camera(self._missing_rig.camera.id)
+            self._missing_rig = None
         if self.rig is None or not self.rig.camera.is_in_scene():
+            self._missing_rig = self._missing_rig or self.rig
             self._activate_camera(self._package.cameras.get_default_id())
         if self.rig is None:
             return
@@ -104,6 +110,12 @@ class CameraControl:
             self.rig.has_undo_step = True
             document.push_undo_step("Move Camera")
 
+    def leave_camera(self) -> None:
+        """Write the camera as the phone leaves it. The tracker's noise alone must not change it."""
+        if self.rig is not None and not self.rig.is_moved():
+            self.rig.release_channels(CHANNELS)
+        self.write_to_desktop()
+
     def arm_channels(self, key_policy: KeyPolicy, channels: Collection[Channel]) -> None:
         self._is_offset = key_policy == "offsetExisting"
         disarmed = self._armed_channels.difference(channels)
@@ -144,8 +156,9 @@ class CameraControl:
     def select_camera(self, camera_id: str) -> None:
         if not self.get_rig(camera_id).camera.is_in_scene():
             raise CommandError("unknown-camera", "That camera is not in the open scene.")
-        self.write_to_desktop()
+        self.leave_camera()
         self._package.cameras.set_scene_camera(camera_id)
+        self._missing_rig = None
         self._activate_camera(camera_id)
 
     def create_camera(self) -> None:

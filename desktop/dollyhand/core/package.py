@@ -134,8 +134,11 @@ class TakeStorage(Protocol):
     def write_keys(self, take_id: str, values: CameraValues) -> None:
         """Key the take over its range, with its hand edits, and remember what that displaced."""
 
-    def remove_keys(self, take_id: str) -> None:
-        """Undo the camera's latest `write_keys`, which is this take's. Hand edits are kept with the take."""
+    def remove_keys(self, take_id: str, is_temporary: bool) -> None:
+        """Undo the camera's latest `write_keys`, which is this take's. Hand edits are kept with the take.
+
+        A range that the artist has emptied counts as an edit only if the removal `is_temporary`.
+        """
 
     def has_hand_edits(self, take_id: str) -> bool: ...
 

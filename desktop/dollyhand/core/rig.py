@@ -11,8 +11,8 @@ from .takes.solver import solve_transform
 from .types import CHANNELS, TRANSFORM_CHANNELS, Array, CameraValues, Channel
 
 MOVED_THRESHOLDS: dict[Channel, float] = {
-    "position": 0.01,
-    "rotation": math.radians(1),
+    "position": 0.002,
+    "rotation": math.radians(0.2),
     "focal": 0.01,
     "focus": 0.001,
 }
@@ -100,6 +100,10 @@ class Rig:
         self.origin_space = self.camera.get_parent_space()
         self.origin_base = self.camera.get_base()
         self.was_edited = self.has_parent_rescaled = self._has_released_transform = False
+
+    def write_resting_values(self) -> None:
+        """Leave the camera where the phone moved it, or exactly as it was if it has not been moved."""
+        self.camera.write_values(self.solve_overrides() if self.is_moved() else {})
 
     def is_moved(self) -> bool:
         base, overrides = self.camera.get_base(), self.solve_overrides()

@@ -99,7 +99,7 @@ class Session:
         self._cameras.sync_camera()
         if self.is_connected:
             self._streamer.update_stream(self._build_view(), self._cameras.pose_time)
-        if redraw_desktop:
+        if redraw_desktop and (self.is_connected or self.is_animating):
             self._cameras.write_to_desktop()
         if self.is_connected:
             self._publisher.publish_state()
@@ -128,13 +128,14 @@ class Session:
         self._package.picture.release()
         if self.is_connected or self.is_animating:
             self._sync_scene()
-            if rig := self._cameras.rig:
-                is_temporary = self._transport.mode in (PlaybackMode.RECORDING, PlaybackMode.REVIEWING)
-                rig.camera.write_values({} if is_temporary else rig.solve_overrides())
+            rig = self._cameras.rig
+            if rig and self._transport.mode in (PlaybackMode.RECORDING, PlaybackMode.REVIEWING):
+                rig.camera.write_values({})
+            elif rig:
+                rig.write_resting_values()
 
     def handle_saved(self) -> None:
         self._recording.update_file_path()
-        self.takes.discard_saved_journals()
 
     def prepare_file_load(self) -> None:
         self._recording.abandon_take("Another file was opened. Reopen the first one to recover this take.")
@@ -155,7 +156,7 @@ class Session:
         self._review.end_review()
         if self._transport.mode is PlaybackMode.PLAYING:
             self._transport.pause()
-        self._cameras.write_to_desktop()
+        self._cameras.leave_camera()
 
     def _sync_scene(self) -> None:
         self._revision = self._package.document.evaluate_scene()

@@ -41,7 +41,7 @@ class PhoneConnection:
         self._receive_time = time.perf_counter()
         self._rate_limit = RateLimit(self._receive_time)
         self._rate_error_time = 0.0
-        self._timestamp_order = TimestampOrder()
+        self._timestamp_order = TimestampOrder(refuse=lambda text: self._send_error("time-order", text))
         self._deferred_pose: Message | None = None
         self._is_open = True
 
@@ -96,12 +96,12 @@ class PhoneConnection:
             return
         try:
             message = self._validator.validate_message(parse_message(data))
-            self._timestamp_order.check_message(message, now)
         except InvalidMessageError as error:
             self._send_error(error.code, str(error))
             return
-        self._journals.record_message(message)
-        self._route_message(message, now)
+        for admitted in self._timestamp_order.admit_messages(message, now):
+            self._journals.record_message(admitted)
+            self._route_message(admitted, now)
 
     def _route_message(self, message: Message, now: float) -> None:
         # `perf_counter` is system-wide, so the 3D package can compare `receivedAt` with its own clock.

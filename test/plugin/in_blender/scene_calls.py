@@ -123,6 +123,17 @@ def edit_key(path, data_path, index, frame, value):
     curve.update()
 
 
+def shift_keys(path, first_frame, offset):
+    for curve in list_curves(path):
+        for key in curve.keyframe_points:
+            key.co.x += offset if key.co.x >= first_frame else 0
+        curve.update()
+
+
+def clear_animation(path):
+    bpy.data.path_resolve(path).animation_data_clear()
+
+
 def add_curve_modifier(path, data_path, index, modifier_type):
     find_test_curve(path, data_path, index).modifiers.new(modifier_type)
 

@@ -90,6 +90,18 @@ def test_deleting_the_camera_switches_to_another(blender, phone):
     assert_picture_follows_phone(phone)
 
 
+def test_undoing_the_deletion_returns_to_the_camera(blender, phone):
+    blender.add_camera("B")
+    blender.push_undo_step()
+    blender.delete_object("Camera")
+    blender.push_undo_step()
+    phone.synchronize()
+
+    blender.run_operator("ed.undo")
+
+    assert phone.find_camera("Camera")["id"] == phone.get_latest("cameras")["activeId"]
+
+
 def test_scene_without_a_camera_says_so(blender, phone):
     blender.switch_to_new_scene("Empty")
 

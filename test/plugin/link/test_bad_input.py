@@ -47,6 +47,16 @@ def test_bad_messages_are_refused_by_cause_and_the_take_carries_on(blender, phon
     assert blender.read_keys() == approximately({1001 + index: index / 24 for index in range(49)})
 
 
+def test_one_pose_from_the_future_does_not_end_the_take(phone):
+    phone.start_take()
+    phone.perform_move(1)
+
+    phone.send_pose(t=phone.time + 600)
+    phone.perform_move(1)
+
+    assert (phone.receive("error")["code"], phone.stop_take()["endFrame"]) == ("time-order", 1049)
+
+
 def test_unknown_fields_are_ignored(blender, phone):
     phone.move_to((3, 0, 0), fromTheFuture={"nested": [1]})
 

@@ -1,9 +1,7 @@
-import time
-
 import pytest
 
 from support.blender_process import CAMERA, CAMERA_DATA
-from support.scenes import key_camera_with_curves, record_constant_x
+from support.scenes import key_camera_with_curves, read_x, record_constant_x
 from support.waiting import wait_until
 
 
@@ -80,7 +78,6 @@ def test_phone_puts_back_a_camera_that_was_only_moved(blender, phone):
 
 
 def test_one_undo_puts_back_a_camera_that_was_only_moved(blender, phone):
-    time.sleep(2)  # A look adds no undo step just after an undo, which an earlier test may have made.
     look_around(blender, phone)
 
     blender.run_operator("ed.undo")
@@ -88,6 +85,38 @@ def test_one_undo_puts_back_a_camera_that_was_only_moved(blender, phone):
     assert phone.receive("origin")["pos"] == [0, 0, 0]
     assert blender.get_property(f"{CAMERA_DATA}.lens") == 35
     assert blender.get_property('objects["Cube"].location') == [0, 5, 0]
+
+
+def test_moving_the_phone_after_an_undo_keeps_the_redo(blender, phone):
+    record_constant_x(phone, 3, 1001, 1010)
+    blender.run_operator("ed.undo")
+    phone.synchronize()
+
+    look_around(blender, phone)
+    blender.run_operator("ed.redo")
+
+    assert len(blender.read_keys()) == 10
+
+
+def test_resting_pose_survives_an_undo_of_something_else(blender, phone):
+    look_around(blender, phone)
+    phone.move_to((5, 0, 0))
+    wait_until(lambda: read_x(blender) == 5)
+    blender.set_properties('objects["Cube"]', location=(9, 9, 9))
+    blender.push_undo_step()
+
+    blender.run_operator("ed.undo")
+
+    assert phone.request_origin("restore-camera")["pos"] == [0, 0, 0]
+
+
+def test_tracker_noise_leaves_the_camera_exactly_as_it_was(blender, phone):
+    phone.move_to((0.001, 0, 0))
+    wait_until(lambda: read_x(blender) > 0)
+
+    phone.close()
+
+    assert wait_until(lambda: read_x(blender) == 0)
 
 
 @pytest.mark.parametrize(

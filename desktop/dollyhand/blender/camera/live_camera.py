@@ -22,14 +22,12 @@ from ..document import BlenderDocument
 from . import creation
 from .animation import list_keyed_properties, make_data_single_user
 from .ids import CameraIds
+from .live_history import LiveValueHistory
 from .parent_space import read_parent_space
-from .properties import list_properties
+from .properties import PropertyValues, list_properties
 from .restrictions import find_restrictions
 from .rotation import convert_from_mode, convert_to_mode
 from .sampling import evaluate_frames, sample_transform
-
-PropertyValues = dict[Channel, tuple[float, ...]]
-"""Each channel as Blender stores it, so rotation is in the object's own mode."""
 
 ROUNDING_TOLERANCE = 1e-6
 
@@ -42,6 +40,8 @@ class LiveCamera:
         self._frame = get_scene().frame_current
         self._undo_count = document.undo_count
         self._has_enabled_depth_of_field = False
+        self._history = LiveValueHistory()
+        self._is_in_scene = False
         self._in_scene_revision: int | None = None
         camera = self.get_object()
         self._read_setup(camera)
@@ -68,14 +68,12 @@ class LiveCamera:
         return camera is not None and bool(camera.users_scene)
 
     def is_in_scene(self) -> bool:
-        camera = self._ids.find_object(self.id)
-        if camera is None:
-            return False
         # `users_scene` walks every object, so it is asked only after a change.
-        if self._in_scene_revision != self._document.revision and get_scene() not in camera.users_scene:
-            return False
-        self._in_scene_revision = self._document.revision
-        return True
+        if self._in_scene_revision != self._document.revision:
+            camera = self._ids.find_object(self.id)
+            self._is_in_scene = camera is not None and get_scene() in camera.users_scene
+            self._in_scene_revision = self._document.revision
+        return self._is_in_scene and self._ids.find_object(self.id) is not None
 
     def poll_changes(self) -> CameraChanges:
         frame = get_scene().frame_current
@@ -83,6 +81,7 @@ class LiveCamera:
         is_undone, self._undo_count = self._undo_count != self._document.undo_count, self._document.undo_count
 
         camera = self.get_object()
+        self._history.record_values(self._document.revision, self._seen, self._stored_base)
         setup = (self.is_ridden, self._rotation_mode)
         self._read_setup(camera)
         current = _read_property_values(camera)
@@ -93,7 +92,9 @@ class LiveCamera:
 
         base = dict(current)
         for channel in set(CHANNELS) - edited:
-            if (values := self._infer_base(camera, channel, current[channel], is_new_frame)) is None:
+            values = self._history.find_base(channel, current[channel]) if is_undone else None
+            values = values or self._infer_base(camera, channel, current[channel], is_new_frame)
+            if values is None:
                 edited.add(channel)
             else:
                 base[channel] = values

@@ -6,6 +6,9 @@ import bpy
 
 from ...core.types import Channel
 
+PropertyValues = dict[Channel, tuple[float, ...]]
+"""Each channel as Blender stores it, so rotation is in the object's own mode."""
+
 
 class CameraProperty(NamedTuple):
     """One animatable number of a camera object or of its data."""

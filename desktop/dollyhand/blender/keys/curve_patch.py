@@ -34,8 +34,7 @@ def restore_range(keys: Keys, displaced: Keys, frames: range) -> tuple[Keys, Key
 
 
 def has_hand_edits(keys: Keys, written: Keys) -> bool:
-    """An emptied range does not count: there is nothing in it to keep."""
-    return len(keys) > 0 and not np.array_equal(keys[EDITABLE_FIELDS], written[EDITABLE_FIELDS])
+    return not np.array_equal(keys[EDITABLE_FIELDS], written[EDITABLE_FIELDS])
 
 
 def _freeze_handles(keys: Keys) -> None:

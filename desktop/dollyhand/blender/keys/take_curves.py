@@ -1,13 +1,17 @@
 """The F-curves that a take's keys go on."""
 
+import uuid
+
 import bpy
 
 from ...core.takes.take import TakeInfo
+from ...core.types import CommandError
 from ..camera.animation import find_curve, make_action_single_user, make_data_single_user
 from ..camera.properties import CameraProperty
 from ..compat import ActionHolder, ensure_curve_container
 
 TAKE_ID_PROPERTY = "dollyhand_take"
+ACTION_ID_PROPERTY = "dollyhand_action"
 TRANSFORM_GROUP = "Object Transforms"
 
 
@@ -26,6 +30,25 @@ def ensure_active_action(owner: bpy.types.ID) -> bpy.types.AnimData:
         animation_data.action = bpy.data.actions.new(f"{owner.name}Action")
         animation_data.action[TAKE_ID_PROPERTY] = ""
     return animation_data
+
+
+def ensure_action_id(action: bpy.types.Action) -> str:
+    """Return an id that survives a rename, and that a single-user copy inherits."""
+    if ACTION_ID_PROPERTY not in action:
+        action[ACTION_ID_PROPERTY] = uuid.uuid4().hex
+    return str(action[ACTION_ID_PROPERTY])
+
+
+def check_active_action(owner: bpy.types.ID, action_id: str) -> bool:
+    """Return True if the action is the owner's active one, and False if it is gone. Otherwise raise."""
+    active = owner.animation_data.action if owner.animation_data else None
+    if active and active.get(ACTION_ID_PROPERTY) == action_id:
+        return True
+    for action in bpy.data.actions:
+        if action.users and action.get(ACTION_ID_PROPERTY) == action_id:
+            text = f"The keys are in the action {action.name}. Make it the camera's active action first."
+            raise CommandError("inactive-action", text)
+    return False
 
 
 def ensure_curve(holder: ActionHolder, camera_property: CameraProperty) -> bpy.types.FCurve:

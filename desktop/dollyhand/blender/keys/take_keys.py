@@ -25,6 +25,7 @@ class CurvePatch:
     values: Array
     """The take's value on each frame, to tell hand edits by."""
     displaced: Keys
+    action_id: str
     resting_value: float
     is_in_strip: bool
     had_depth_of_field: bool
@@ -44,8 +45,15 @@ def apply_take(camera: bpy.types.Object, info: TakeInfo, values: CameraValues, e
 
 
 def remove_take(camera: bpy.types.Object, info: TakeInfo, patches: Patches) -> HandEdits:
+    """Raises CommandError, with nothing changed, if the take's keys are in an action that is not active."""
+    remaining_patches = {
+        camera_property: patch
+        for camera_property, patch in patches.items()
+        if patch.is_in_strip
+        or take_curves.check_active_action(camera_property.get_owner(camera), str(patch.action_id))
+    }
     edits = {}
-    for camera_property, patch in patches.items():
+    for camera_property, patch in remaining_patches.items():
         owner = take_curves.prepare_owner(camera, camera_property)
         if patch.is_in_strip:
             track = take_curves.find_take_track(owner, info.id)
@@ -93,6 +101,7 @@ def _apply_curve(
     return CurvePatch(
         recorded["co"][:, 1],
         displaced,
+        take_curves.ensure_action_id(holder.action),
         camera_property.read_value(camera),
         is_in_strip,
         camera.data.dof.use_dof,

@@ -16,7 +16,7 @@ from ...core.takes.take import TakeInfo, TakeSamples
 from ...core.types import CameraValues, CommandError
 from ..camera.ids import CameraIds
 from .patch_format import pack_hand_edits, pack_patches, unpack_hand_edits, unpack_patches
-from .take_keys import apply_take, remove_take
+from .take_keys import HandEdits, apply_take, remove_take
 
 FORMAT_VERSION = 1
 DATABLOCK_NAME = ".Dollyhand takes"
@@ -74,14 +74,16 @@ class BlenderTakeStorage:
 
     def write_keys(self, take_id: str, values: CameraValues) -> None:
         record = _get_record(take_id)
-        edits = unpack_hand_edits(record["hand_edits"]) if "hand_edits" in record else {}
-        record["patches"] = pack_patches(
-            apply_take(record["camera"], self.list_takes()[take_id], values, edits)
-        )
+        patches = apply_take(record["camera"], self.list_takes()[take_id], values, _read_hand_edits(record))
+        record["patches"] = pack_patches(patches)
 
-    def remove_keys(self, take_id: str) -> None:
+    def remove_keys(self, take_id: str, is_temporary: bool) -> None:
         record = _get_record(take_id)
-        edits = remove_take(record["camera"], self.list_takes()[take_id], unpack_patches(record["patches"]))
+        patches = unpack_patches(record["patches"])
+        # Edits in another rotation mode are on none of these curves, and stay as they are.
+        edits = {curve: keys for curve, keys in _read_hand_edits(record).items() if curve not in patches}
+        edits.update(remove_take(record["camera"], self.list_takes()[take_id], patches))
+        edits = {curve: keys for curve, keys in edits.items() if is_temporary or len(keys)}
         del record["patches"]
         if edits:
             record["hand_edits"] = pack_hand_edits(edits)
@@ -126,6 +128,10 @@ def _get_record_name(take_id: str) -> str:
 
 def _get_record(take_id: str) -> Record:
     return _ensure_datablock()["takes"][_get_record_name(take_id)]
+
+
+def _read_hand_edits(record: Record) -> HandEdits:
+    return unpack_hand_edits(record["hand_edits"]) if "hand_edits" in record else {}
 
 
 def _renew_revision() -> None:

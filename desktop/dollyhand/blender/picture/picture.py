@@ -39,6 +39,11 @@ class BlenderPicture:
         else:
             self._anti_aliasing.restore()
         camera = self._cameras.open_camera(view.camera_id).get_object()
+        is_moved_by_scene = camera.parent or camera.animation_data or camera.constraints
+        if is_moved_by_scene and not camera.evaluated_get(get_view_layer().depsgraph).is_evaluated:
+            raise CommandError(
+                "hidden-camera", "This camera is disabled in Blender. Pick it again in Cameras."
+            )
         # With a second window, a reused buffer draws black, and freeing one whose window has closed hangs.
         is_reusable = len(bpy.data.window_managers[0].windows) == 1
         offscreen = self._ensure_offscreen(size, is_reusable)

@@ -86,7 +86,7 @@ class SmoothTakeOperator(TakeOperator, bpy.types.Operator):
 
 
 class DeleteTakeOperator(TakeOperator, bpy.types.Operator):
-    """Delete this take's samples from the file. Keys that it has on the camera stay"""
+    """Revert this take, and delete it from the file"""
 
     bl_idname = "dollyhand.delete_take"
     bl_label = "Delete Take"

@@ -75,8 +75,9 @@ class TakeEditor:
         return {**self._library.get_take(info.id).build_message(notice), "action": action}
 
     def delete_take(self, take_id: str) -> None:
-        """Delete a take's data. Keys that it has on the camera stay there, as ordinary keys."""
-        self._library.get_take(take_id)
+        info = self._library.get_take(take_id)
+        if self._storage.get_camera_id(take_id):
+            self._change_keys(info, {"action": "revert"})
         self._storage.delete_take(take_id)
         self._recovery.discard_takes({take_id})
         self._package.document.push_undo_step("Delete Take")
@@ -98,10 +99,6 @@ class TakeEditor:
         takes = self._storage.list_takes()
         entries = self._recovery.list_entries(self._package.document.get_path())
         return [entry for entry in entries if entry.setup.take_id not in takes]
-
-    def discard_saved_journals(self) -> None:
-        if self._recovery.list_entries():
-            self._recovery.discard_takes(set(self._storage.list_takes()))
 
     def recover_take(self, take_id: str) -> TakeInfo:
         entry = next(

@@ -64,7 +64,7 @@ class TakeLibrary:
         if not info.is_in_use:
             return None
         with self._lift_layers(self.list_layers_above(info)):
-            self._storage.remove_keys(info.id)
+            self._storage.remove_keys(info.id, is_temporary=False)
             self._storage.update_take(replace(info, layer=None))
         if self._storage.has_hand_edits(info.id):
             return f"Keys edited by hand were put away with {info.name}. Use it to bring them back."
@@ -91,7 +91,7 @@ class TakeLibrary:
         """Remove the takes' keys for the duration of the block, then write them again from the bottom up."""
         with ExitStack() as rewrites:
             for take in takes_from_top:
-                self._storage.remove_keys(take.id)
+                self._storage.remove_keys(take.id, is_temporary=True)
                 rewrites.callback(self._write_keys, take.id)
             yield
 

@@ -28,10 +28,12 @@ class RecoveryStore:
     def __init__(self, directory: Path) -> None:
         self.directory = directory
         self._entries: list[RecoveryEntry] | None = None
+        self.saved_take_ids: set[str] = set()
+        """The takes in the open file's last save."""
 
     def write_entry(self, journal: str, file_path: str, setup: TakeSetup) -> None:
         header = {"version": FORMAT_VERSION, "file_path": file_path, "recorded_at": time.time()}
-        self.invalidate_cache()
+        self._invalidate_cache()
         try:
             (self.directory / f"{journal}.json").write_text(json.dumps({**header, "setup": asdict(setup)}))
         except OSError as error:
@@ -57,7 +59,7 @@ class RecoveryStore:
         return recorder, recorder.describe_take(stop_time)
 
     def discard_journal(self, journal: str) -> None:
-        self.invalidate_cache()
+        self._invalidate_cache()
         for path in self.directory.glob(f"{journal}.json*"):
             try:
                 path.unlink()
@@ -69,7 +71,13 @@ class RecoveryStore:
             if entry.setup.take_id in take_ids:
                 self.discard_journal(entry.journal)
 
-    def invalidate_cache(self) -> None:
+    def discard_saved_takes(self) -> None:
+        """Call when the file closes. Until then an undo could still take a saved take out of it."""
+        self.discard_takes(self.saved_take_ids)
+        self.saved_take_ids = set()
+        self._invalidate_cache()
+
+    def _invalidate_cache(self) -> None:
         self._entries = None
 
 
