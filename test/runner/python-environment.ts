@@ -4,6 +4,7 @@ import { delimiter, join } from 'node:path';
 
 import { PROJECT_DIRECTORY } from '../../desktop/build/paths';
 import { findPython } from '../../desktop/build/python';
+import { findBlender } from '../../dev/launcher/blender-command';
 
 const VENV_DIRECTORY = join(PROJECT_DIRECTORY, '.venv');
 
@@ -13,6 +14,7 @@ export const VENV_PYTHON = join(
 );
 export const PYTHON_ENVIRONMENT = {
   ...process.env,
+  BLENDER: findBlender() ?? undefined,
   PYTHONPATH: ['desktop', 'test/plugin'].map((path) => join(PROJECT_DIRECTORY, path)).join(delimiter),
 };
 

@@ -88,10 +88,12 @@ class Session:
             return
         self._update_time = now
 
-        self._sync_scene()
-        for event in events:
-            with self._report_errors(event.get("message", {}).get("takeId")):
-                self._handle_event(event)
+        try:
+            self._sync_scene()
+        finally:  # The events may be a take's samples, which no failure may cost.
+            for event in events:
+                with self._report_errors(event.get("message", {}).get("takeId")):
+                    self._handle_event(event)
 
         redraw_desktop = self._streamer.may_redraw_desktop()
         self._transport.advance_playback(redraw_desktop)

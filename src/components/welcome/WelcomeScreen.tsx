@@ -32,6 +32,7 @@ async function applyChoice(choice: AccessChoice): Promise<void> {
 
 export function WelcomeScreen(): ReactElement {
   const hasBack = useNavigation().canGoBack();
+  const isLowWindow = useIsLowWindow();
   const level = useAccess((access) => access.level);
   const statusText = useAccess(describeAccess);
   const pendingChoice = useAccess((access) => access.pendingChoice);

@@ -80,6 +80,10 @@ def list_loaded_modules():
     return list(sys.modules)
 
 
+def list_addon_types():
+    return [name for name in dir(bpy.types) if name.startswith("DOLLYHAND")]
+
+
 def disable_addon_and_list_leftovers():
     timer = get_addon_runtime()._timer
     set_addon_enabled(False)
@@ -87,7 +91,7 @@ def disable_addon_and_list_leftovers():
     leftovers = [
         repr(each) for handlers in handler_lists for each in handlers if "dollyhand" in each.__module__
     ]
-    leftovers += [name for name in dir(bpy.types) if name.startswith("DOLLYHAND")]
+    leftovers += list_addon_types()
     leftovers += ["timer"] if bpy.app.timers.is_registered(timer) else []
     return leftovers + (["property"] if hasattr(bpy.data.window_managers[0], "dollyhand") else [])
 

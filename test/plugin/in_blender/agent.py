@@ -21,7 +21,8 @@ functions = {
 
 def serve_calls():
     try:
-        while connection.poll():
+        # One call a tick, so that Blender handles its events and redraws between calls.
+        if connection.poll():
             name, args, kwargs = json.loads(connection.recv_bytes())
             try:
                 reply = json.dumps({"result": functions[name](*args, **kwargs)})

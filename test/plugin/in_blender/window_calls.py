@@ -1,9 +1,11 @@
 """Windows, workspaces and preferences."""
 
 import bpy
-from addon_calls import get_main_window, import_addon_module, run_operator
+from addon_calls import get_main_window, import_addon_module
 from bpy_extras.object_utils import world_to_camera_view
 from mathutils import Vector
+
+CAN_SELECT_TAB = bpy.app.version >= (4, 2, 0)
 
 
 def list_3d_areas(screens):
@@ -72,10 +74,9 @@ def project_point(camera_name, point):
     return [x, 1 - y]
 
 
-def show_sidebar():
-    """Open the sidebar on the add-on's tab. Where none can be selected, the others are removed."""
-    can_select_tab = bpy.app.version >= (4, 2, 0)
-    for panel in [] if can_select_tab else reversed(bpy.types.Panel.__subclasses__()):
+def open_sidebar():
+    """Where no tab can be selected, all but the add-on's are removed."""
+    for panel in [] if CAN_SELECT_TAB else reversed(bpy.types.Panel.__subclasses__()):
         is_in_sidebar = panel.is_registered and (panel.bl_space_type, panel.bl_region_type) == (
             "VIEW_3D",
             "UI",
@@ -85,14 +86,18 @@ def show_sidebar():
     get_main_window().view_layer.objects.active = None
     [area] = list_3d_areas([get_main_window().screen])
     area.spaces.active.show_region_ui = True
-    redraw_window()
-    if can_select_tab:
+
+
+def select_addon_tab():
+    [area] = list_3d_areas([get_main_window().screen])
+    if CAN_SELECT_TAB:
         next(region for region in area.regions if region.type == "UI").active_panel_category = "Dollyhand"
-        redraw_window()
+    area.tag_redraw()
 
 
 def redraw_window():
-    run_operator("wm.redraw_timer", type="DRAW_WIN_SWAP", iterations=1)
+    for area in get_main_window().screen.areas:
+        area.tag_redraw()
 
 
 def save_pairing_code(path):

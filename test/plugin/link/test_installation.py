@@ -80,3 +80,12 @@ def test_missing_module_names_its_package(launch_blender):
 
     with pytest.raises(BlenderCallError, match="python3-openimageio"):
         blender.install_and_start()
+
+
+def test_without_numpy_the_add_on_still_loads_a_panel(launch_blender):
+    blender = launch_blender()
+    blender.hide_module("numpy")
+
+    blender.install_zip(ZIP_PATH)
+
+    assert blender.list_addon_types() == ["DOLLYHAND_PT_missing_packages"]

@@ -69,6 +69,10 @@ class BlenderProcess:
         self.reset_scene()
         return self.start_listening()
 
+    def show_sidebar(self):
+        self.open_sidebar()
+        self.select_addon_tab()
+
     def read_keys(self, data_path="location", index=0, path=CAMERA):
         return dict(self.read_key_pairs(path, data_path, index))
 
