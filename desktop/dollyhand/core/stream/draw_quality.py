@@ -10,6 +10,7 @@ MIN_PIXELS = 640 * 360
 FULL_QUALITY_SAMPLE_COUNT = 3
 FAST_SAMPLE_COUNT = 9
 OVER_BUDGET_RATIO = 1.1
+FAR_OVER_BUDGET_RATIO = 4
 HEADROOM_RATIO = 0.5
 MIN_SIZE_GAIN = 0.1
 MAX_PROBE_DELAY_SECONDS = 60
@@ -32,7 +33,10 @@ class DrawQuality:
     def record_cost(self, seconds: float, budget_seconds: float, now: float) -> None:
         """Take in the time that one frame took, with the desktop redraw that it caused."""
         self._costs.append(seconds)
-        if len(self._costs) < (FAST_SAMPLE_COUNT if self.is_fast else FULL_QUALITY_SAMPLE_COUNT):
+        full_quality_count = (
+            1 if seconds > budget_seconds * FAR_OVER_BUDGET_RATIO else FULL_QUALITY_SAMPLE_COUNT
+        )
+        if len(self._costs) < (FAST_SAMPLE_COUNT if self.is_fast else full_quality_count):
             return
         cost = statistics.median(self._costs)
         self._costs.clear()
