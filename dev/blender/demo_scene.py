@@ -19,8 +19,9 @@ def build_demo_scene() -> None:
     scene.frame_start, scene.frame_end = FIRST_FRAME, LAST_FRAME
     scene.view_settings.view_transform = "Standard"
     scene.world.color = parse_color("#9AD7F5")
+    scene.world.node_tree.nodes["Background"].inputs["Color"].default_value = (*scene.world.color, 1)
     sun = add_object("Sun", bpy.data.lights.new("Sun", "SUN"), (0, 0, 20))
-    sun.rotation_euler, sun.data.energy = (0.8, 0.2, -0.6), 4
+    sun.rotation_euler, sun.data.energy = (0.8, 0.2, -0.6), 2
 
     _add_landscape()
     _add_village()

@@ -75,9 +75,10 @@ def _create_material(color: str) -> bpy.types.Material:
     material = bpy.data.materials.new(color)
     material.diffuse_color = (*(parse_color(color) * SOLID_SHADING_GAIN), 1)
     material.roughness = 1
-    if material.node_tree:
-        material.node_tree.nodes["Principled BSDF"].inputs["Base Color"].default_value = (
-            *parse_color(color),
-            1,
-        )
+    if material.node_tree is None:
+        material.use_nodes = True
+    material.node_tree.nodes["Principled BSDF"].inputs["Base Color"].default_value = (
+        *parse_color(color),
+        1,
+    )
     return material

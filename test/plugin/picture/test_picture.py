@@ -18,15 +18,17 @@ def find_red_center(frame):
 def receive_first_frame(phone, **config):
     phone.synchronize()
     phone.configure(**config)
-    return phone.receive("frame", timeout=100)
+    return phone.receive("frame", timeout=500)
 
 
 def receive_resting_frame(phone):
     phone.synchronize()
-    phone.skip_messages("stream")
-    time.sleep(1.5)
-    phone.synchronize()
-    return phone.get_latest("frame")
+    frame = None
+    while frame is not phone.get_latest("frame"):
+        frame = phone.get_latest("frame")
+        time.sleep(1.5)
+        phone.synchronize()
+    return frame
 
 
 @pytest.fixture
@@ -105,7 +107,8 @@ def test_stream_quality_orders_the_frame_size(blender, phone):
     blender.load_demo_scene()
     sizes = []
     for quality in ("low", "medium", "high"):
-        phone.configure(streamQuality=quality)
+        phone.skip_messages("frame")
+        receive_first_frame(phone, streamQuality=quality)
         sizes.append(len(receive_resting_frame(phone)["jpeg"]))
 
     assert sizes[0] < sizes[1] < sizes[2]
@@ -115,6 +118,17 @@ def test_wireframe_applies_to_the_stream(phone):
     picture = decode_picture(receive_first_frame(phone, shading="wireframe"))
 
     assert picture[80, 150] == pytest.approx(picture[5, 5], abs=4)
+
+
+@pytest.mark.timeout(600)  # EEVEE compiles its shaders first, which takes a minute in software.
+def test_material_shading_shows_the_same_frame(blender, phone, red_marker):
+    blender.set_properties(f"{SCENE}.eevee", taa_samples=1, taa_render_samples=1)
+    blender.set_properties(CAMERA_DATA, lens=70, shift_x=0.1)
+
+    receive_first_frame(phone, shading="material")
+    frame = phone.receive("frame", timeout=100)
+
+    assert find_red_center(frame) == pytest.approx(blender.project_point("Camera", red_marker), abs=0.01)
 
 
 def test_shading_that_cannot_be_streamed_falls_back_and_says_so(blender, phone):

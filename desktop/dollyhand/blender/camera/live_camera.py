@@ -133,8 +133,9 @@ class LiveCamera:
         if not changes and not toggles_depth_of_field:
             return
 
+        is_data_changed = toggles_depth_of_field or not changes.keys().isdisjoint(LENS_CHANNELS)
         with self._document.ignore_changes():
-            if toggles_depth_of_field or not changes.keys().isdisjoint(LENS_CHANNELS):
+            if is_data_changed:
                 make_data_single_user(camera)
             if toggles_depth_of_field:
                 camera.data.dof.use_dof = self._has_enabled_depth_of_field = is_focusing
@@ -142,8 +143,8 @@ class LiveCamera:
                 for camera_property, value in zip(list_properties(camera, channel), target, strict=True):
                     camera_property.write_value(camera, value)
         self._seen = _read_property_values(camera)
-        if toggles_depth_of_field or "focus" in changes:
-            self._document.record_change()  # The picture takes its depth of field from the camera's data.
+        if is_data_changed:
+            self._document.record_change()  # A camera view is drawn with the lens of the camera's data.
 
     def reload_base(self) -> None:
         camera = self.get_object()

@@ -40,7 +40,7 @@ class BorrowedView:
         self._originals: dict[str, object] = {}
 
     @contextmanager
-    def borrow_view(self, shading: str, depth_of_field_camera: bpy.types.Object | None) -> Iterator[View3D]:
+    def borrow_view(self, shading: str, view_camera: bpy.types.Object | None) -> Iterator[View3D]:
         views = _list_views()
         if not views:
             raise CommandError("no-viewport", "Open a 3D Viewport in one of Blender's workspaces.")
@@ -51,10 +51,9 @@ class BorrowedView:
             **STREAM_SETTINGS,
             **(SOLID_SETTINGS if shading == "solid" else {}),
         }
-        if depth_of_field_camera:
-            # Blender draws depth of field only in a camera view. The matrices still decide what is seen.
+        if view_camera:
             settings["shading.use_dof"] = settings["use_local_camera"] = True
-            settings["camera"] = depth_of_field_camera.name
+            settings["camera"] = view_camera.name
             settings["region_3d.view_perspective"] = "CAMERA"
         if (view.space.as_pointer(), settings) != (self._space_pointer, self._settings):
             self.restore_view()

@@ -47,12 +47,10 @@ class BlenderPicture:
         # With a second window, a reused buffer draws black, and freeing one whose window has closed hangs.
         is_reusable = len(bpy.data.window_managers[0].windows) == 1
         offscreen = self._ensure_offscreen(size, is_reusable)
+        # Only a camera view has depth of field. Outside one, some versions of EEVEE ignore the projection.
+        needs_camera_view = camera.data.dof.use_dof or shading in ("material", "rendered")
         try:
-            with self._view.borrow_view(shading, camera if camera.data.dof.use_dof else None) as (
-                space,
-                region,
-                _,
-            ):
+            with self._view.borrow_view(shading, camera if needs_camera_view else None) as (space, region, _):
                 matrices = self._build_matrices(view)
                 offscreen.draw_view3d(
                     get_scene(), get_view_layer(), space, region, *matrices, do_color_management=True

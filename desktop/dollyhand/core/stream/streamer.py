@@ -153,8 +153,10 @@ class Streamer:
         }
         self._link.send_frame(header, pixels, JPEG_QUALITIES[quality])
         self._meter.count_frame()
+        is_full_quality = not is_fast and size == full_size and quality == self._config["streamQuality"]
+        # An engine's first draw can be incomplete, so it never stays as the resting picture.
+        self._is_drawn_clean = is_full_quality and self._drawn_view is not None
         self._drawn_view, self._drawn_pose_time = view, pose_time
-        self._is_drawn_clean = not is_fast and size == full_size and quality == self._config["streamQuality"]
         self._has_drawn_moving_frame = is_moving
 
     def _send_report(self, reading: StreamReading) -> None:
