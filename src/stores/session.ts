@@ -64,6 +64,10 @@ export function selectIsLinked({ state }: Session): boolean {
   return state === 'connected' || state === 'lost';
 }
 
+export function selectHasCamera(session: Session): boolean {
+  return session.activeCameraId !== null;
+}
+
 export function selectActiveCamera(session: Session): SceneCamera | undefined {
   return session.cameras.find((camera) => camera.id === session.activeCameraId);
 }

@@ -39,9 +39,8 @@ class BlenderDocument:
         active_object = get_view_layer().objects.active
         is_editing = active_object is not None and active_object.mode not in ("OBJECT", "POSE")
         with bpy.context.temp_override(window=get_window()):
-            return (
-                not is_editing and not bpy.ops.ed.redo.poll()
-            )  # A new step would discard what can be redone.
+            # A new step would discard what can be redone.
+            return not is_editing and not bpy.ops.ed.redo.poll()
 
     def record_change(self) -> None:
         if not self._is_own_change:

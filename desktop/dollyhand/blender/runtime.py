@@ -55,9 +55,8 @@ class Runtime:
         self.session = Session(package, self.link, self.recovery)
 
         self._waker = EventLoopWaker()
-        self._timer = (
-            self._run_tick
-        )  # Timers are told apart by identity, and each access makes a new bound method.
+        # Timers are told apart by identity, and each access makes a new bound method.
+        self._timer = self._run_tick
         self._shown_state: object = None
         self._last_error = ""
 

@@ -11,7 +11,7 @@ import { useHostSetup } from '@/hooks/use-host-setup';
 import { setTiltOffset } from '@/stores/capture';
 import { updateMotionSettings } from '@/stores/hosts';
 import { deleteMark, goToMark, saveMark } from '@/stores/marks';
-import { useSession } from '@/stores/session';
+import { selectHasCamera, useSession } from '@/stores/session';
 
 import { ToolSwitch } from './ToolSwitch';
 
@@ -19,7 +19,7 @@ export function MovingTools(): ReactElement {
   const levelHorizon = useHostSetup(({ settings }) => settings.levelHorizon);
   const tiltOffsetDegrees = useSession((session) => session.tiltOffsetDegrees);
   const marks = useHostSetup(({ tools }) => tools.marks);
-  const hasCamera = useSession((session) => session.activeCameraId !== null);
+  const hasCamera = useSession(selectHasCamera);
   return (
     <>
       <Section title="Moving">

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { requestTake, selectIsInTake, stopTake, useRecording } from '@/stores/recording';
-import { useSession } from '@/stores/session';
+import { selectHasCamera, useSession } from '@/stores/session';
 import { Fixed } from '@/theme/palette';
 import { Animation, Corner } from '@/theme/tokens';
 
@@ -15,7 +15,7 @@ const TIMING = { duration: Animation.fadeMs };
 export function RecordButton(): ReactElement {
   const isInTake = useRecording(selectIsInTake);
   const isSaving = useRecording(({ phase }) => phase === 'saving');
-  const hasCamera = useSession((session) => session.activeCameraId !== null);
+  const hasCamera = useSession(selectHasCamera);
   const coreStyle = useAnimatedStyle(() => ({
     borderRadius: withTiming(isInTake ? Corner.chip.borderRadius : CORE_SIZE / 2, TIMING),
     transform: [{ scale: withTiming(isInTake ? 0.55 : 1, TIMING) }],

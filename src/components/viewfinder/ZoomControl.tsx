@@ -7,7 +7,7 @@ import { Slider } from '@/components/ui/Slider';
 import { FOCAL_MM_RANGE } from '@/constants/limits';
 import { useFocalMm } from '@/hooks/use-live-values';
 import { moveLens } from '@/stores/lens';
-import { useSession } from '@/stores/session';
+import { selectHasCamera, useSession } from '@/stores/session';
 import { Spacing } from '@/theme/tokens';
 
 import { Capsule } from './Capsule';
@@ -16,7 +16,7 @@ const ZOOM_SCALE = { ...FOCAL_MM_RANGE, step: 0.1, isLogarithmic: true };
 
 export function ZoomControl({ isVertical = false }: { isVertical?: boolean }): ReactElement {
   const focalMm = useFocalMm();
-  const hasCamera = useSession((session) => session.activeCameraId !== null);
+  const hasCamera = useSession(selectHasCamera);
   return (
     <Capsule style={isVertical ? styles.vertical : styles.horizontal}>
       <View style={styles.readout}>

@@ -1,8 +1,8 @@
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict, hoursToMilliseconds } from 'date-fns';
 
 import type { AccessState } from '@/stores/access';
 
-const DAY_MS = 86_400_000;
+const DAY_MS = hoursToMilliseconds(24);
 
 /** The state of access in a few words. */
 export function describeAccess({ entitlement, level, remainingMs }: AccessState): string {

@@ -67,9 +67,8 @@ class AntiAliasing:
             return
         original, self._original = self._original, None
         QuitGuardOperator.on_quit = None
-        if (
-            bpy.context.preferences.system.viewport_aa == "OFF"
-        ):  # Otherwise the artist has chosen another value.
+        # Any other value is one that the artist has chosen since.
+        if bpy.context.preferences.system.viewport_aa == "OFF":
             _write_preference(original)
             if self._was_saved():
                 bpy.ops.wm.save_userpref()

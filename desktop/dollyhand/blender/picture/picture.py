@@ -60,9 +60,8 @@ class BlenderPicture:
             if not is_reusable:
                 self._free_offscreen()
         width, height = size
-        buffer.dimensions = (
-            width * height * 4
-        )  # Read as a 3-D array, the buffer has wrong strides before 5.0.
+        # Read as a 3-D array, the buffer has wrong strides before 5.0.
+        buffer.dimensions = width * height * 4
         return np.frombuffer(buffer, np.uint8).reshape(height, width, 4)[::-1]
 
     def pick_depth(self, view: View, x: float, y: float) -> tuple[float, str] | None:
