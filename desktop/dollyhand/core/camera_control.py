@@ -56,7 +56,12 @@ class CameraControl:
 
     def sync_camera(self) -> None:
         """Apply the newest pose, and take in what the timeline and the artist have done to the camera."""
-        if self._missing_rig is not None and self._missing_rig.camera.is_in_scene():
+        mode = self._transport.mode
+        if (
+            self._missing_rig
+            and mode is not PlaybackMode.RECORDING
+            and self._missing_rig.camera.is_in_scene()
+        ):
             self._activate_camera(self._missing_rig.camera.id)
             self._missing_rig = None
         if self.rig is None or not self.rig.camera.is_in_scene():
@@ -66,7 +71,6 @@ class CameraControl:
             return
         self._apply_pending_pose(self.rig)
         self._sync_rig(self.rig)
-        mode = self._transport.mode
         is_stale = mode is PlaybackMode.PAUSED and self.rig.is_origin_stale()
         if is_stale or (self.rig.was_edited and mode is not PlaybackMode.RECORDING):
             self.reset_origin()

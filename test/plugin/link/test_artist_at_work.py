@@ -126,6 +126,26 @@ def test_switching_scene_commits_the_take(blender, phone):
     assert len(blender.read_keys()) == 25
 
 
+def test_undoing_another_cameras_deletion_leaves_the_take_whole(blender, phone):
+    blender.add_camera("B")
+    phone.synchronize()
+    phone.select_camera("B")
+    blender.push_undo_step()
+    blender.delete_object("B")
+    blender.push_undo_step()
+    phone.synchronize()
+    phone.request_origin("reset-origin")
+    phone.start_take()
+    phone.synchronize()
+
+    blender.run_operator("ed.undo")
+    phone.synchronize()
+    phone.perform_move(1, position=lambda t: (t, 0, 0))
+
+    assert phone.stop_take()["cameraName"] == "Camera"
+    assert read_x(blender, 1013) == approximately(0.5)
+
+
 def test_take_of_a_deleted_camera_is_recovered_onto_a_new_one(blender, phone):
     start_one_second_take(phone)
     blender.delete_object("Camera")
